@@ -1,0 +1,6 @@
+module.exports = {
+  testEnvironment: 'node',
+  roots: ['src', 'dev', 'test'],
+  testMatch: ['**/*.test.ts'],
+  testTimeout: 60_000,
+};
