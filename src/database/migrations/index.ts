@@ -1,0 +1,10 @@
+import {FILE_JOURNAL_STATEMENTS} from './v1FileJournal';
+import {HOME_TABLE_STATEMENTS} from './v1HomeTables';
+
+/** SQL statements that commit together with their schema version. */
+export type Migration = readonly string[];
+
+/** The schema version is the index plus one. A released migration is never edited. */
+export const MIGRATIONS: readonly Migration[] = [
+  [...HOME_TABLE_STATEMENTS, ...FILE_JOURNAL_STATEMENTS],
+];

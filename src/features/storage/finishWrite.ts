@@ -1,0 +1,6 @@
+import {type RecordStorage, removeJournalledFiles} from './mediaFiles';
+
+/** Does the work that database triggers queued during a write. Never rejects. */
+export async function finishWrite(storage: RecordStorage): Promise<void> {
+  await removeJournalledFiles(storage, 'released');
+}

@@ -1,0 +1,24 @@
+import {createId} from '@/models/ids';
+import type {FileSystem} from '@/ports/files';
+
+/** Never rejects: a leftover temporary file is purged later and must not fail the operation. */
+export async function discardTemporaryPath(
+  files: FileSystem,
+  path: string,
+): Promise<void> {
+  await files.removePath(path).catch(() => undefined);
+}
+
+/** Runs `operation` with a new empty directory, and removes the directory afterwards. */
+export async function runInTemporaryDirectory<Result>(
+  files: FileSystem,
+  operation: (directory: string) => Promise<Result>,
+): Promise<Result> {
+  const directory = `${files.temporaryDirectory}/${createId()}`;
+  try {
+    await files.makeDirectory(directory);
+    return await operation(directory);
+  } finally {
+    await discardTemporaryPath(files, directory);
+  }
+}

@@ -1,0 +1,7 @@
+export interface ArSupport {
+  isWorldTrackingSupported(): boolean;
+}
+
+export interface ArViewProps {
+  isActive: boolean;
+}

@@ -1,0 +1,3 @@
+export interface Archive {
+  zipDirectory(sourceDirectory: string, zipPath: string): Promise<void>;
+}

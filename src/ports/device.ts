@@ -1,0 +1,6 @@
+export interface Device {
+  getDecimalMark(): '.' | ',';
+  usesMetricSystem(): boolean;
+  openSystemSettings(): Promise<void>;
+  triggerHapticPulse(): void;
+}

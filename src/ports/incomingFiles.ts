@@ -1,0 +1,7 @@
+/** Files that another app (AirDrop, Mail, Files) opened in this one. */
+export interface IncomingFiles {
+  /** Resolves with the path of the file that launched the app, or null. */
+  getLaunchFilePath(): Promise<string | null>;
+  /** Reports files opened while the app is running. Returns an unsubscribe function. */
+  addFileListener(listener: (path: string) => void): () => void;
+}
