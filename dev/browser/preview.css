@@ -1,0 +1,78 @@
+html,
+body {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+#phone {
+  display: flex;
+  flex-direction: column;
+  height: 100%;
+  overflow: clip;
+}
+
+/* A focused field draws its own border, as on the phone. */
+#phone :is(input, textarea) {
+  outline: none;
+}
+
+/* The phone detaches covered screens. Here their controls only leave the tab order. */
+#phone:not(:has([role='dialog']))
+  [aria-hidden='true']
+  :is(button, input, textarea, [tabindex]) {
+  visibility: hidden;
+}
+
+#controls {
+  display: none;
+}
+
+@media (min-width: 760px) {
+  body {
+    display: flex;
+    align-items: center;
+    justify-content: center;
+    gap: 48px;
+    background: light-dark(#e9e7e4, #060607);
+  }
+
+  #phone {
+    box-sizing: content-box;
+    width: 393px;
+    height: min(810px, 100vh - 88px);
+    padding: 22px 0 18px;
+    border: 11px solid #2a2b30;
+    border-radius: 52px;
+    background: var(--color-surface);
+  }
+
+  #controls {
+    display: grid;
+    gap: 10px;
+    width: 280px;
+    max-height: 100vh;
+    overflow: auto;
+    font:
+      14px system-ui,
+      sans-serif;
+  }
+
+  #controls h2 {
+    font-size: 18px;
+    font-weight: 700;
+  }
+
+  #controls label {
+    display: flex;
+    align-items: center;
+    justify-content: space-between;
+  }
+
+  #controls :is(button, select) {
+    padding: 7px 10px;
+    border: 1px solid var(--color-outline);
+    border-radius: 8px;
+    background: var(--color-surface);
+  }
+}

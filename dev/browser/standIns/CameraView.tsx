@@ -1,0 +1,4 @@
+export function CameraView() {
+  // NOT_IMPLEMENTED
+  return null;
+}

@@ -1,0 +1,5 @@
+import type {Archive} from '@/ports/archive';
+
+export const archive: Archive = {
+  zipDirectory: () => Promise.reject(new Error('NOT_IMPLEMENTED')),
+};

@@ -1,0 +1,58 @@
+import type {FileSystem} from '@/ports/files';
+
+import {getSwitch} from '../switches';
+import {
+  getFileUri,
+  isMissingPathError,
+  openDirectory,
+  readFile,
+  removePath,
+  writeFile,
+} from './opfs';
+
+async function getFileSize(path: string): Promise<number | null> {
+  try {
+    return (await readFile(path)).size;
+  } catch (error) {
+    if (isMissingPathError(error)) {
+      return null;
+    }
+    throw error;
+  }
+}
+
+async function copyFile(sourcePath: string, targetPath: string) {
+  if ((await getFileSize(targetPath)) !== null) {
+    throw new Error(`EEXIST: ${targetPath}`);
+  }
+  await writeFile(targetPath, await readFile(sourcePath));
+}
+
+export const files: FileSystem = {
+  dataDirectory: '/data',
+  temporaryDirectory: '/tmp',
+  getFileSize,
+  getFileUri,
+  copyFile,
+  removePath,
+  async makeDirectory(path) {
+    await openDirectory(path, true);
+  },
+  // As on the phone, a byte-order mark is kept and invalid UTF-8 is rejected.
+  readText: async path =>
+    new TextDecoder('utf-8', {ignoreBOM: true, fatal: true}).decode(
+      await (await readFile(path)).arrayBuffer(),
+    ),
+  writeText: (path, text) => writeFile(path, new Blob([text])),
+  async moveFile(sourcePath, targetPath) {
+    await copyFile(sourcePath, targetPath);
+    await removePath(sourcePath);
+  },
+  async getFreeBytes() {
+    const {quota = 0, usage = 0} = await navigator.storage.estimate();
+    return getSwitch('disk') === 'full' ? 0 : quota - usage;
+  },
+  async setDeviceBackupEnabled(isEnabled) {
+    localStorage.setItem('standIn.deviceBackupEnabled', String(isEnabled));
+  },
+};

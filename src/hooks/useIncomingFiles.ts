@@ -1,0 +1,3 @@
+export function useIncomingFiles() {
+  // NOT_IMPLEMENTED
+}

@@ -1,0 +1,3 @@
+export function useReminders() {
+  // NOT_IMPLEMENTED
+}

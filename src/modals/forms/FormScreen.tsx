@@ -1,0 +1,45 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+import {type FieldValues, FormProvider} from 'react-hook-form';
+import {View} from 'react-native';
+
+import {Screen} from '@/components/Screen';
+
+import {type FormProps, useFormSubmit} from './useFormSubmit';
+import {useUnsavedChangesGuard} from './useUnsavedChangesGuard';
+
+interface FormScreenProps<
+  Input extends FieldValues,
+  Output,
+  Result,
+> extends FormProps<Input, Output, Result> {
+  title: string;
+  /** Leaves the screen after a save. Defaults to going back. */
+  onSaved?(result: Result): void;
+  children: ReactNode;
+}
+
+export function FormScreen<Input extends FieldValues, Output, Result>({
+  title,
+  onSaved,
+  children,
+  ...formProps
+}: FormScreenProps<Input, Output, Result>) {
+  const navigation = useNavigation();
+  const releaseGuard = useUnsavedChangesGuard(formProps.form.formState.isDirty);
+  const {footer} = useFormSubmit(formProps, result => {
+    releaseGuard();
+    if (onSaved) {
+      onSaved(result);
+    } else {
+      navigation.goBack();
+    }
+  });
+  return (
+    <Screen title={title} exitButton="close" footer={footer}>
+      <FormProvider {...formProps.form}>
+        <View className="gap-5 px-5 pt-2">{children}</View>
+      </FormProvider>
+    </Screen>
+  );
+}

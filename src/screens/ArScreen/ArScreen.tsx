@@ -1,0 +1,6 @@
+import {Screen} from '@/components/Screen';
+
+export function ArScreen() {
+  // NOT_IMPLEMENTED
+  return <Screen title="Ar" />;
+}

@@ -1,0 +1,1 @@
+export {ChecklistDetailScreen} from './ChecklistDetailScreen';

@@ -1,0 +1,1 @@
+export {ChecklistFormScreen} from './ChecklistFormScreen';

@@ -1,0 +1,6 @@
+import {Screen} from '@/components/Screen';
+
+export function ExportBackupScreen() {
+  // NOT_IMPLEMENTED
+  return <Screen title="ExportBackup" />;
+}

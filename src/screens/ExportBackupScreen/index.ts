@@ -1,0 +1,1 @@
+export {ExportBackupScreen} from './ExportBackupScreen';

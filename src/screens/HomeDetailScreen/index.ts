@@ -1,0 +1,1 @@
+export {HomeDetailScreen} from './HomeDetailScreen';

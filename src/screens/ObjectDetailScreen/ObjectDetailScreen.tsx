@@ -1,0 +1,6 @@
+import {Screen} from '@/components/Screen';
+
+export function ObjectDetailScreen() {
+  // NOT_IMPLEMENTED
+  return <Screen title="ObjectDetail" />;
+}

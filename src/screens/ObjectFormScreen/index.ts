@@ -1,0 +1,1 @@
+export {ObjectFormScreen} from './ObjectFormScreen';

@@ -1,0 +1,6 @@
+import {Screen} from '@/components/Screen';
+
+export function PhotoEditorScreen() {
+  // NOT_IMPLEMENTED
+  return <Screen title="PhotoEditor" />;
+}

@@ -1,0 +1,6 @@
+import {Screen} from '@/components/Screen';
+
+export function PrintPreviewScreen() {
+  // NOT_IMPLEMENTED
+  return <Screen title="PrintPreview" />;
+}

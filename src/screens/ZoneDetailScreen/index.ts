@@ -1,0 +1,1 @@
+export {ZoneDetailScreen} from './ZoneDetailScreen';
