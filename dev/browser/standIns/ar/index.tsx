@@ -1,8 +1,12 @@
 import type {ArSupport} from '@/ports/ar';
 
-// NOT_IMPLEMENTED
-export const arSupport: ArSupport = {isWorldTrackingSupported: () => false};
+import {getSwitch} from '../../switches';
 
+export const arSupport: ArSupport = {
+  isWorldTrackingSupported: () => getSwitch('worldTracking') !== 'unsupported',
+};
+
+// NOT_IMPLEMENTED
 export function ArView() {
   return null;
 }
