@@ -16,12 +16,15 @@ interface FormScreenProps<
   title: string;
   /** Leaves the screen after a save. Defaults to going back. */
   onSaved?(result: Result): void;
+  /** False when the content scrolls and pads itself. */
+  isScrollable?: boolean;
   children: ReactNode;
 }
 
 export function FormScreen<Input extends FieldValues, Output, Result>({
   title,
   onSaved,
+  isScrollable = true,
   children,
   ...formProps
 }: FormScreenProps<Input, Output, Result>) {
@@ -36,9 +39,17 @@ export function FormScreen<Input extends FieldValues, Output, Result>({
     }
   });
   return (
-    <Screen title={title} exitButton="close" footer={footer}>
+    <Screen
+      title={title}
+      exitButton="close"
+      isScrollable={isScrollable}
+      footer={footer}>
       <FormProvider {...formProps.form}>
-        <View className="gap-5 px-5 pt-2">{children}</View>
+        {isScrollable ? (
+          <View className="gap-5 px-5 pt-2">{children}</View>
+        ) : (
+          children
+        )}
       </FormProvider>
     </Screen>
   );
