@@ -7,11 +7,16 @@ const ROOT_NAME = 'files';
 // `FileSystem.getFileUri` is synchronous, so every file's object URL is kept ready.
 const uriByPath = new Map<string, string>();
 
+/** The phone allows a backslash in a name, but this file system does not. */
+function encodeName(name: string): string {
+  return name.replace(/[%\\]/g, encodeURIComponent);
+}
+
 function splitPath(path: string) {
   const separatorIndex = path.lastIndexOf('/');
   return {
     directory: path.slice(0, separatorIndex),
-    name: path.slice(separatorIndex + 1),
+    name: encodeName(path.slice(separatorIndex + 1)),
   };
 }
 
@@ -26,7 +31,7 @@ export async function openDirectory(path: string, create = false) {
   let directory = await navigator.storage.getDirectory();
   directory = await directory.getDirectoryHandle(ROOT_NAME, {create: true});
   for (const name of path.split('/').filter(Boolean)) {
-    directory = await directory.getDirectoryHandle(name, {create});
+    directory = await directory.getDirectoryHandle(encodeName(name), {create});
   }
   return directory;
 }
@@ -85,7 +90,7 @@ async function loadDirectoryUris(
 ): Promise<void> {
   const loads: Promise<unknown>[] = [];
   for await (const [name, handle] of directory) {
-    const entryPath = `${path}/${name}`;
+    const entryPath = `${path}/${decodeURIComponent(name)}`;
     if (handle instanceof FileSystemFileHandle) {
       loads.push(
         handle
