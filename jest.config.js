@@ -1,6 +1,6 @@
 module.exports = {
   testEnvironment: 'node',
-  roots: ['src', 'dev', 'test'],
+  roots: ['src', 'native-modules', 'dev', 'test'],
   testMatch: ['**/*.test.ts'],
   testTimeout: 60_000,
 };
