@@ -1,3 +1,4 @@
+import {formatDecimal} from './decimalText';
 import type {ObjectKind, Reading, ZoneType} from './rows';
 
 export const ZONE_TYPE_NAMES: Record<ZoneType, string> = {
@@ -28,11 +29,20 @@ export function formatCount(
   return `${count} ${count === 1 ? singular : plural}`;
 }
 
-export function formatDecimal(
-  value: number | string,
-  decimalMark: string,
+/** Joins `items` as "a, b and c". */
+export function formatList(items: readonly string[]): string {
+  return items.length < 2
+    ? items.join('')
+    : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
+}
+
+/** Lists the counts that are not zero: "2 pins and 1 document". Empty if all are zero. */
+export function formatCounts(
+  counts: readonly Parameters<typeof formatCount>[],
 ): string {
-  return String(value).replace('.', decimalMark);
+  return formatList(
+    counts.filter(([count]) => count > 0).map(entry => formatCount(...entry)),
+  );
 }
 
 export function formatReadingRange(
