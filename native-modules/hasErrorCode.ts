@@ -1,0 +1,9 @@
+/** Native modules identify a rejection by its `code` property. */
+export function hasErrorCode(error: unknown, code: string): boolean {
+  return (
+    typeof error === 'object' &&
+    error !== null &&
+    'code' in error &&
+    error.code === code
+  );
+}
