@@ -1,3 +1,4 @@
+import {formatCounts} from './displayText';
 import {foldText} from './foldText';
 import {createId} from './ids';
 import {
@@ -35,4 +36,38 @@ export function getDuplicateLabelHint(
   return (
     duplicate && `“${duplicate.name}” already uses this label in this zone.`
   );
+}
+
+/** How many rows of each table reference one object. */
+export interface ObjectDependentCounts {
+  pins: number;
+  arAnchors: number;
+  readings: number;
+  connections: number;
+  documents: number;
+  serviceEntries: number;
+  tasks: number;
+  checklistItems: number;
+}
+
+export function describeObjectDeletion(counts: ObjectDependentCounts): string {
+  const deletedRows = formatCounts([
+    [counts.pins, 'pin'],
+    [counts.arAnchors, 'AR label'],
+    [counts.readings, 'reading range'],
+    [counts.connections, 'connection'],
+    [counts.documents, 'document'],
+    [counts.serviceEntries, 'service entry', 'service entries'],
+  ]);
+  const unlinkedRows = formatCounts([
+    [counts.tasks, 'task'],
+    [counts.checklistItems, 'checklist item'],
+  ]);
+  return [
+    deletedRows && `This also deletes its ${deletedRows}.`,
+    unlinkedRows && `Its ${unlinkedRows} will be kept, but unlinked.`,
+    'You cannot undo this.',
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
