@@ -6,6 +6,8 @@ import type {PickedFile} from '@/ports/pickers';
 export const MAX_PHOTO_EDGE = 2048;
 const JPEG_QUALITY = 82;
 
+export class UnreadablePictureError extends UserFacingError {}
+
 /** Scales `size` down, never up, until its long edge is at most `maxEdge`. */
 export function limitLongEdge({width, height}: Size, maxEdge: number): Size {
   const scale = Math.min(1, maxEdge / Math.max(width, height));
@@ -23,7 +25,7 @@ export async function encodePicture(
   maxEdge = MAX_PHOTO_EDGE,
 ): Promise<Size> {
   const image = await images.decodeImage(source.path).catch(() => {
-    throw new UserFacingError(
+    throw new UnreadablePictureError(
       `“${source.name}” could not be read as a picture.`,
     );
   });

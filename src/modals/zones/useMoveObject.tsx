@@ -1,0 +1,57 @@
+import {countObjectPlacements, moveObject} from '@/database/moves';
+import {findRow} from '@/database/rowQueries';
+import {listHomeZones} from '@/database/zoneContents';
+import {useCommitWrite} from '@/hooks/useCommitWrite';
+import {useServices} from '@/hooks/useServices';
+import {useToast} from '@/hooks/useToast';
+import {useConfirm} from '@/modals/useConfirm';
+import {describeObjectMove} from '@/models/removalText';
+import type {HomeObject} from '@/models/rows';
+
+import {usePickZone} from './usePickZone';
+
+/** The returned function asks for a zone and moves `object` there. It resolves with false on cancel. */
+export function useMoveObject() {
+  const {db} = useServices();
+  const pickZone = usePickZone();
+  const confirmAction = useConfirm();
+  const commitWrite = useCommitWrite();
+  const {showToast} = useToast();
+
+  return async (
+    object: Pick<HomeObject, 'id' | 'name' | 'zoneId'>,
+  ): Promise<boolean> => {
+    const sourceZone = await findRow(db, 'zones', object.zoneId);
+    const homeZones = sourceZone
+      ? await listHomeZones(db, sourceZone.homeId)
+      : [];
+    if (homeZones.length < 2) {
+      showToast('This home has no other zone. Add one, then move the object.');
+      return false;
+    }
+    const targetZone = await pickZone({
+      title: `Move “${object.name}” to`,
+      homeZones,
+      currentZoneId: object.zoneId,
+      allowTopLevel: false,
+    });
+    if (!targetZone) {
+      return false;
+    }
+    const warning = describeObjectMove(
+      await countObjectPlacements(db, object.id),
+    );
+    const isConfirmed =
+      warning === null ||
+      (await confirmAction({
+        title: `Move to “${targetZone.name}”?`,
+        message: warning,
+        confirmLabel: 'Move',
+      }));
+    if (isConfirmed) {
+      await commitWrite(() => moveObject(db, object.id, targetZone.id));
+      showToast(`Moved to “${targetZone.name}”.`);
+    }
+    return isConfirmed;
+  };
+}

@@ -1,0 +1,72 @@
+import {formatCount} from './displayText';
+
+type CountedNoun = Parameters<typeof formatCount>;
+
+export interface ZoneContentCounts {
+  childZoneCount: number;
+  photoCount: number;
+  objectCount: number;
+  documentCount: number;
+  serviceEntryCount: number;
+}
+
+export interface PhotoMarkCounts {
+  pinCount: number;
+  regionCount: number;
+}
+
+export interface ObjectPlacementCounts {
+  pinCount: number;
+  anchorCount: number;
+}
+
+/** Returns "1 photo, 2 pins and 3 areas", omitting zero counts. Empty if all are zero. */
+function formatCountList(nouns: readonly CountedNoun[]): string {
+  const phrases = nouns
+    .filter(([count]) => count > 0)
+    .map(noun => formatCount(...noun));
+  const lastPhrase = phrases.pop() ?? '';
+  return phrases.length > 0
+    ? `${phrases.join(', ')} and ${lastPhrase}`
+    : lastPhrase;
+}
+
+export function formatPhotoMarks(counts: PhotoMarkCounts): string {
+  return formatCountList([
+    [counts.pinCount, 'pin'],
+    [counts.regionCount, 'area'],
+  ]);
+}
+
+export function describePhotoDeletion(counts: PhotoMarkCounts): string {
+  const marks = formatPhotoMarks(counts);
+  return marks
+    ? `This also deletes the ${marks} on it. The objects and zones themselves are kept. You cannot undo this.`
+    : 'It has no pins or areas. You cannot undo this.';
+}
+
+export function describeZoneDeletion(counts: ZoneContentCounts): string {
+  const contents = formatCountList([
+    [counts.childZoneCount, 'child zone'],
+    [counts.photoCount, 'photo'],
+    [counts.objectCount, 'object'],
+    [counts.documentCount, 'document'],
+    [counts.serviceEntryCount, 'service entry', 'service entries'],
+  ]);
+  return contents
+    ? `This also deletes the ${contents} inside it. You cannot undo this.`
+    : 'This zone is empty. You cannot undo this.';
+}
+
+/** Returns null if the move removes nothing. */
+export function describeObjectMove(
+  counts: ObjectPlacementCounts,
+): string | null {
+  const placements = formatCountList([
+    [counts.pinCount, 'pin'],
+    [counts.anchorCount, 'AR label'],
+  ]);
+  return placements
+    ? `This removes its ${placements}. Its details and history move with it, and you can pin it again in the new zone.`
+    : null;
+}
