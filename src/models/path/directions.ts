@@ -1,0 +1,50 @@
+import type {HomeObject} from '../rows';
+import {getTargetBounds, type PathStep, type TargetBounds} from './pathSteps';
+
+export interface Directions {
+  instruction: string;
+  /** Where the target is on the photo, or null when nothing is marked. */
+  position: string | null;
+  /** Why nothing is marked. */
+  note: string | null;
+}
+
+function getThirdName(
+  fraction: number,
+  firstName: string,
+  lastName: string,
+): string | null {
+  if (fraction < 1 / 3) {
+    return firstName;
+  }
+  return fraction > 2 / 3 ? lastName : null;
+}
+
+function describePosition({x, y, w, h}: TargetBounds): string {
+  const sides = [
+    getThirdName(y + h / 2, 'top', 'bottom'),
+    getThirdName(x + w / 2, 'left', 'right'),
+  ].filter(Boolean);
+  return sides.length > 0
+    ? `At the ${sides.join(' ')} of the photo.`
+    : 'In the middle of the photo.';
+}
+
+function getFallbackNote({photo, nextZone}: PathStep): string {
+  if (!photo) {
+    return 'This zone has no photo';
+  }
+  return nextZone ? 'Area not marked' : 'This object has no pin';
+}
+
+export function describeStep(
+  step: PathStep,
+  object: Pick<HomeObject, 'name'>,
+): Directions {
+  const bounds = getTargetBounds(step);
+  return {
+    instruction: `In ${step.zone.name}, find ${(step.nextZone ?? object).name}`,
+    position: bounds && describePosition(bounds),
+    note: bounds ? null : getFallbackNote(step),
+  };
+}
