@@ -2,6 +2,7 @@ import type {Kysely} from 'kysely';
 
 import type {HomeRows} from '@/models/homeRecord';
 import type {Home} from '@/models/rows';
+import type {SearchEntry, TermField} from '@/models/search/searchEntry';
 
 /**
  * A path that must not outlive its journal entry. `staged`: an unfinished
@@ -12,7 +13,18 @@ export interface FileJournalEntry {
   state: 'staged' | 'released';
 }
 
-export interface Tables extends HomeRows {
+/** An inverted index, derived from `objects` and `zones`. */
+interface SearchTables {
+  /** Ids of the objects and zones that changed since they were last indexed. */
+  searchQueue: {id: string};
+  searchZones: {zoneId: string; sortKey: string; name: string};
+  searchEntries: SearchEntry & {id: number};
+  searchTerms: {id: number; field: TermField; text: string};
+  /** The entries that contain each term, stored in result order. */
+  searchPostings: {termId: number; sortKey: string; entryId: number};
+}
+
+export interface Tables extends HomeRows, SearchTables {
   homes: Home;
   fileJournal: FileJournalEntry;
 }
