@@ -1,17 +1,13 @@
+import {usePresentSheet} from '@/hooks/usePresentSheet';
 import type {HomeObject} from '@/models/rows';
 
-export interface ObjectRequest {
-  title: string;
-  homeId: string;
-  /** Limits the list to the objects directly in this zone. */
-  zoneId?: string;
-  excludedIds?: readonly string[];
-}
+import {ObjectPickerSheet, type ObjectRequest} from './ObjectPickerSheet';
 
 /** The returned function shows a searchable object list. It resolves with undefined on cancel. */
-export function usePickObject(): (
-  request: ObjectRequest,
-) => Promise<HomeObject | undefined> {
-  // NOT_IMPLEMENTED
-  return async () => undefined;
+export function usePickObject() {
+  const presentSheet = usePresentSheet();
+  return (request: ObjectRequest) =>
+    presentSheet<HomeObject>(closeSheet => (
+      <ObjectPickerSheet request={request} onClose={closeSheet} />
+    ));
 }

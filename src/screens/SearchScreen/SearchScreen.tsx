@@ -1,6 +1,26 @@
+import {SearchField} from '@/components/search/SearchField';
+import {SearchResultList} from '@/components/search/SearchResultList';
 import {Screen} from '@/components/Screen';
+import {useSearch} from '@/hooks/useSearch';
+
+import {Suggestions} from './sections/Suggestions';
+import {useOpenResult} from './useOpenResult';
 
 export function SearchScreen() {
-  // NOT_IMPLEMENTED
-  return <Screen title="Search" exitButton="none" />;
+  const {query, setQuery, response, loadNextPage} = useSearch();
+  const openResult = useOpenResult();
+  return (
+    <Screen title="Search" exitButton="none" isScrollable={false}>
+      <SearchField query={query} onChangeQuery={setQuery} />
+      {response?.foldedQuery ? (
+        <SearchResultList
+          response={response}
+          onSelect={openResult}
+          onEndReached={loadNextPage}
+        />
+      ) : (
+        <Suggestions onSelect={openResult} />
+      )}
+    </Screen>
+  );
 }

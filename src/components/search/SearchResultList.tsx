@@ -1,0 +1,85 @@
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import SearchX from 'lucide-react-native/icons/search-x';
+import {memo, useLayoutEffect, useRef} from 'react';
+
+import {EmptyState} from '@/components/EmptyState';
+import {Notice} from '@/components/Notice';
+import {SectionHeader} from '@/components/SectionHeader';
+import {useAnnouncement} from '@/hooks/useAnnouncement';
+import type {SearchResponse, SearchResult} from '@/models/search/results';
+
+import {ObjectResultRow} from './ObjectResultRow';
+import {ZoneResultRow} from './ZoneResultRow';
+
+interface SearchResultListProps {
+  response: SearchResponse;
+  onSelect(result: SearchResult): unknown;
+  onEndReached(): void;
+}
+
+function NoMatches() {
+  useAnnouncement('No matches');
+  return (
+    <EmptyState
+      icon={SearchX}
+      title="No matches"
+      message="Check the spelling, or try fewer words or the label on the object."
+    />
+  );
+}
+
+/** Memoised, so that a keystroke re-renders the rows only once it is answered. */
+export const SearchResultList = memo(function SearchResultList({
+  response: {results, foldedQuery, isIndexCurrent},
+  onSelect,
+  onEndReached,
+}: SearchResultListProps) {
+  const listRef = useRef<FlashListRef<SearchResult>>(null);
+  useLayoutEffect(() => {
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
+  }, [foldedQuery]);
+  const firstZoneIndex = results.findIndex(result => 'zone' in result);
+
+  function renderResult({item, index}: {item: SearchResult; index: number}) {
+    const rowProps = {
+      foldedQuery,
+      testID: 'search-result',
+      onPress: () => onSelect(item),
+    };
+    return 'object' in item ? (
+      <ObjectResultRow result={item} {...rowProps} />
+    ) : (
+      <>
+        {index === firstZoneIndex && (
+          <SectionHeader title="Zones" isFirst={index === 0} />
+        )}
+        <ZoneResultRow result={item} {...rowProps} />
+      </>
+    );
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={results}
+      renderItem={renderResult}
+      getItemType={item => ('object' in item ? 'object' : 'zone')}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={1}
+      // A new query replaces the list, so no row is worth keeping in view.
+      maintainVisibleContentPosition={{disabled: true}}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={
+        isIndexCurrent ? null : (
+          <Notice
+            tone="warning"
+            message="Your latest changes cannot be searched yet. Check that your iPhone has free space."
+            className="mx-5 my-2"
+          />
+        )
+      }
+      ListEmptyComponent={NoMatches}
+    />
+  );
+});
