@@ -10,10 +10,16 @@ export const DATA_DIRECTORY_NAME = 'records';
 
 const dataDirectory = `${RNFS.DocumentDirectoryPath}/${DATA_DIRECTORY_NAME}`;
 
+// On a phone this path starts with /private, and /var links to /private/var. Foundation drops the
+// prefix only from paths that exist, so zip-archive would see every new file as outside its target.
+const systemTemporaryDirectory = RNFS.TemporaryDirectoryPath.replace(
+  /^\/private|\/$/g,
+  '',
+);
+
 export const files: FileSystem = {
   dataDirectory,
-  // The system path ends with a slash, and iOS and the pickers write to it too.
-  temporaryDirectory: `${RNFS.TemporaryDirectoryPath}hearthpin`,
+  temporaryDirectory: `${systemTemporaryDirectory}/hearthpin`,
 
   makeDirectory: path => RNFS.mkdir(path),
   async getFileSize(path) {
