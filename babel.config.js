@@ -3,6 +3,24 @@ const sourceAlias = [
   {cwd: __dirname, alias: {'@': './src'}, extensions: ['.ts', '.tsx']},
 ];
 
+/** Replaces each `import()` call with a rejected promise. */
+const rejectDynamicImports = ({template}) => ({
+  visitor: {
+    Import(path) {
+      path.parentPath.replaceWith(
+        template.expression
+          .ast`Promise.reject(new Error('Dynamic import is not supported'))`,
+      );
+    },
+  },
+});
+
+// Metro cannot bundle the computed import in this Kysely class, which the app does not use.
+const kyselyOverride = {
+  test: filename => /kysely\/.*\/file-migration-provider\.js$/.test(filename),
+  plugins: [rejectDynamicImports],
+};
+
 module.exports = api => {
   const callerName = api.caller(caller => caller?.name);
   if (callerName === 'babel-jest') {
@@ -24,5 +42,6 @@ module.exports = api => {
     ],
     // zod uses `export * as`, which the React Native preset does not transform.
     plugins: [sourceAlias, '@babel/plugin-transform-export-namespace-from'],
+    overrides: [kyselyOverride],
   };
 };
