@@ -12,6 +12,8 @@ import {
 import {getErrorMessage} from '@/models/errors';
 import type {Archive, ProgressOptions} from '@/ports/archive';
 
+import {hasErrorCode} from './hasErrorCode';
+
 // ERR_UNZIP covers failed reads and failed writes; only the message differs.
 const READ_FAILURE_MESSAGES = [
   'failed to retrieve info for zip entry',
@@ -22,8 +24,16 @@ const READ_FAILURE_MESSAGES = [
 // The cancel flag and progress events are global, and every call resets the flag.
 const mutex = new Mutex();
 
-function hasErrorCode(error: unknown, codes: unknown[]): boolean {
-  return codes.includes((error as {code?: unknown}).code);
+function hasAnyErrorCode(error: unknown, codes: string[]): boolean {
+  return codes.some(code => hasErrorCode(error, code));
+}
+
+/**
+ * The library's path traversal check drops `/private` only from paths that
+ * exist, so under that prefix it would refuse every entry. `/var` links to it.
+ */
+function removePrivatePrefix(path: string): string {
+  return path.replace(/^\/private\/var\//, '/var/');
 }
 
 /** The library's own `signal` option rejects while native code is still writing, so it is not used. */
@@ -41,7 +51,7 @@ function runOperation(
       await startOperation();
       return 'completed';
     } catch (error) {
-      if (hasErrorCode(error, [ErrorCodes.CANCELLED])) {
+      if (hasErrorCode(error, ErrorCodes.CANCELLED)) {
         return 'cancelled';
       }
       throw error;
@@ -65,7 +75,7 @@ export const archive: Archive = {
     } catch (error) {
       // FILE_NOT_FOUND is reported for any zip that cannot be opened.
       const {FILE_NOT_FOUND, CORRUPT_ARCHIVE} = ErrorCodes;
-      if (hasErrorCode(error, [FILE_NOT_FOUND, CORRUPT_ARCHIVE])) {
+      if (hasAnyErrorCode(error, [FILE_NOT_FOUND, CORRUPT_ARCHIVE])) {
         return null;
       }
       throw error;
@@ -75,14 +85,17 @@ export const archive: Archive = {
   async extractEntries(zipPath, names, outputDirectory, options) {
     try {
       return await runOperation(
-        () => unzip(zipPath, outputDirectory, {entries: names}),
+        () =>
+          unzip(zipPath, removePrivatePrefix(outputDirectory), {
+            entries: names,
+          }),
         options,
       );
     } catch (error) {
       // INVALID_ARGS is reported when every entry in `names` is a symbolic link.
       const {CORRUPT_ARCHIVE, UNSAFE_PATH, INVALID_ARGS} = ErrorCodes;
       if (
-        hasErrorCode(error, [CORRUPT_ARCHIVE, UNSAFE_PATH, INVALID_ARGS]) ||
+        hasAnyErrorCode(error, [CORRUPT_ARCHIVE, UNSAFE_PATH, INVALID_ARGS]) ||
         READ_FAILURE_MESSAGES.includes(getErrorMessage(error))
       ) {
         return 'corrupt';

@@ -1,5 +1,6 @@
 import type {PlatformServices} from '@/ServicesContext';
 
+import {createExifGeotags} from '../exifGeotags';
 import {createLocalBilling} from '../localBilling';
 import {arSupport, ArView} from './standIns/ar';
 import {archive} from './standIns/archive';
@@ -9,7 +10,7 @@ import {createPermission, device, keyValueStore} from './standIns/device';
 import {files} from './standIns/files';
 import {images} from './standIns/images';
 import {incomingFiles} from './standIns/incomingFiles';
-import {loadFileUris} from './standIns/opfs';
+import {loadFileUris, readFile} from './standIns/opfs';
 import {pickers} from './standIns/pickers';
 import {PdfView, printer} from './standIns/printing';
 import {reminders} from './standIns/reminders';
@@ -38,6 +39,7 @@ export async function createBrowserServices(): Promise<PlatformServices> {
     clock,
     device,
     files,
+    geotags: createExifGeotags(readFile),
     images,
     incomingFiles,
     keyValueStore,

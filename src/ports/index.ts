@@ -4,6 +4,7 @@ import type {Billing} from './billing';
 import type {Clock} from './clock';
 import type {Device} from './device';
 import type {FileSystem} from './files';
+import type {Geotags} from './geotags';
 import type {ImageCodec} from './images';
 import type {IncomingFiles} from './incomingFiles';
 import type {KeyValueStore} from './keyValueStore';
@@ -24,6 +25,7 @@ export interface Ports {
   clock: Clock;
   device: Device;
   files: FileSystem;
+  geotags: Geotags;
   images: ImageCodec;
   incomingFiles: IncomingFiles;
   keyValueStore: KeyValueStore;

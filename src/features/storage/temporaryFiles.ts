@@ -22,3 +22,14 @@ export async function runInTemporaryDirectory<Result>(
     await discardTemporaryPath(files, directory);
   }
 }
+
+/** Takes over a picked file, so that the next launch removes it if the app is killed first. */
+export async function moveToTemporaryDirectory(
+  files: FileSystem,
+  sourcePath: string,
+): Promise<string> {
+  const targetPath = `${files.temporaryDirectory}/${createId()}`;
+  await files.makeDirectory(files.temporaryDirectory);
+  await files.moveFile(sourcePath, targetPath);
+  return targetPath;
+}

@@ -1,0 +1,100 @@
+import {View} from 'react-native';
+
+import {AppText} from '@/components/AppText';
+import {HomeHeading} from '@/components/handoff/HomeHeading';
+import {LargeFileNotice} from '@/components/handoff/LargeFileNotice';
+import {RecordCounts} from '@/components/handoff/RecordCounts';
+import {Notice} from '@/components/Notice';
+import {Screen} from '@/components/Screen';
+import {importPackage} from '@/features/handoff/importHomes';
+import type {InspectedPackage} from '@/features/handoff/inspectArchive';
+import {discardTemporaryPath} from '@/features/storage/temporaryFiles';
+import {useCommitWrite} from '@/hooks/useCommitWrite';
+import {useServices} from '@/hooks/useServices';
+import {useToast} from '@/hooks/useToast';
+import {TransferFooter} from '@/modals/handoff/TransferFooter';
+import {formatCalendarDay, getCalendarDay} from '@/models/calendarDay';
+import {createDistinctName} from '@/models/handoff/homeIdentity';
+import {formatByteCount} from '@/models/handoff/limits';
+import {useAppNavigation} from '@/navigation/useAppNavigation';
+import {useOpenLocation} from '@/navigation/useOpenLocation';
+import type {ProgressOptions} from '@/ports/archive';
+
+import {SaveToFilesButton} from '../components/SaveToFilesButton';
+import type {ImportSectionProps} from './ImportSectionProps';
+
+export function PackagePreview({
+  file,
+  content,
+  storedHomes,
+  transfer,
+}: ImportSectionProps<InspectedPackage>) {
+  const {files} = useServices();
+  const commitWrite = useCommitWrite();
+  const navigation = useAppNavigation();
+  const openLocation = useOpenLocation();
+  const {showToast} = useToast();
+  const [{record, exportedAt}] = content.homes;
+  const {name, preparedBy} = record.home;
+  const distinctName = createDistinctName(name, storedHomes);
+
+  async function importHome(options: ProgressOptions) {
+    const home = await commitWrite(services =>
+      importPackage(services, content, options),
+    );
+    await discardTemporaryPath(files, file.path);
+    showToast(`Imported “${home.name}”`);
+    if (navigation.isFocused()) {
+      // Closed first, so that a changed form under it is in view when it asks to be discarded.
+      navigation.goBack();
+      openLocation(home.id);
+    }
+  }
+
+  return (
+    <Screen
+      title="Import handoff"
+      exitButton="close"
+      footer={
+        <>
+          <TransferFooter
+            transfer={transfer}
+            label="Import"
+            progressLabel="Importing…"
+            onPress={() => transfer.runTransfer(importHome)}
+          />
+          {file.isIncoming && (
+            <SaveToFilesButton
+              path={file.path}
+              variant="plain"
+              isCompact
+              disabled={transfer.isRunning}
+            />
+          )}
+        </>
+      }>
+      <View className="gap-4 px-5 pt-2">
+        <HomeHeading
+          name={name}
+          detail={`Exported ${formatCalendarDay(getCalendarDay(exportedAt))} · ${formatByteCount(content.byteCount)}`}
+        />
+        {preparedBy !== null && (
+          <AppText numberOfLines={4} className="font-medium">
+            Prepared by {preparedBy}
+          </AppText>
+        )}
+        <LargeFileNotice byteCount={content.byteCount} direction="import" />
+        {distinctName !== name && (
+          <Notice
+            message={`You already have a home with this name, so this one is added as “${distinctName}”.`}
+          />
+        )}
+        <RecordCounts record={record} />
+        <AppText className="text-detail text-muted">
+          You get your own copy to keep and edit. Nothing on this iPhone is
+          replaced.
+        </AppText>
+      </View>
+    </Screen>
+  );
+}
