@@ -37,6 +37,7 @@ const DEVICE_LIBRARIES = {
       'print',
       'share',
       'vision-camera',
+      'webview',
       'zip-archive',
     ].map(name => `react-native-${name}`),
   ],
