@@ -17,6 +17,10 @@ body {
   outline: none;
 }
 
+#phone textarea {
+  field-sizing: content;
+}
+
 /* The phone detaches covered screens. Here their controls only leave the tab order. */
 #phone:not(:has([role='dialog']))
   [aria-hidden='true']

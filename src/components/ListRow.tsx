@@ -38,7 +38,7 @@ export function ListRow({
   ...pressProps
 }: ListRowProps) {
   const rowClassName = mergeClassNames(
-    'min-h-14 flex-1 flex-row items-center gap-3 px-5 py-2.5',
+    'min-h-14 shrink grow basis-52 flex-row items-center gap-3 px-5 py-2.5',
     accessory ? 'pr-1' : null,
     className,
   );
@@ -58,7 +58,7 @@ export function ListRow({
     </>
   );
   return (
-    <View className="flex-row items-center">
+    <View className="flex-row flex-wrap items-center justify-end">
       {onPress ? (
         <Touchable
           onPress={onPress}
