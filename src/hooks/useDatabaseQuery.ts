@@ -1,4 +1,4 @@
-import {type QueryKey, useQuery} from '@tanstack/react-query';
+import {keepPreviousData, type QueryKey, useQuery} from '@tanstack/react-query';
 
 import type {Database} from '@/database/schema';
 
@@ -11,11 +11,13 @@ import {useServices} from './useServices';
 export function useDatabaseQuery<Data>(
   queryKey: QueryKey,
   readData: (db: Database) => Promise<Data>,
+  {keepsPreviousData = false} = {},
 ): Data | undefined {
   const {db} = useServices();
   return useQuery({
     queryKey,
     queryFn: () => readData(db),
+    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
     throwOnError: true,
     meta: {readsDatabase: true},
   }).data;
