@@ -18,7 +18,7 @@ type PoseEvent = {
 };
 
 type FailureEvent = {
-  failure: 'mapUnreadable' | 'cameraDenied' | 'sessionFailed';
+  failure: 'mapUnreadable' | 'sessionFailed';
 };
 
 export interface NativeProps extends ViewProps {

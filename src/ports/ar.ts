@@ -20,7 +20,10 @@ export interface ArController {
   saveWorldMap(targetPath: string): Promise<'saved' | 'insufficientMap'>;
 }
 
-/** The camera image and its tracking session. It fills its parent and draws no labels. */
+/**
+ * The camera image and its tracking session. It fills its parent, draws no
+ * labels, and is mounted only with camera permission granted.
+ */
 export interface ArViewProps {
   /** False pauses the session. A resumed session reports its status again. */
   isActive: boolean;

@@ -1,6 +1,8 @@
 /** A 4×4 matrix as 16 numbers, column-major. Translations are in metres. */
 export type Matrix4 = number[];
 
+export type Vector3 = [x: number, y: number, z: number];
+
 /** The world is right-handed with y up; the camera looks along its negative z axis. */
 export interface CameraPose {
   /** World space to camera space, with x to the right of the screen and y to its top. */
@@ -24,4 +26,4 @@ export interface SessionStatus {
   mapping: MappingStatus;
 }
 
-export type SessionFailure = 'mapUnreadable' | 'cameraDenied' | 'sessionFailed';
+export type SessionFailure = 'mapUnreadable' | 'sessionFailed';

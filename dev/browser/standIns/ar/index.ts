@@ -2,11 +2,8 @@ import type {ArSupport} from '@/ports/ar';
 
 import {getSwitch} from '../../switches';
 
+export {ArView} from './ArView';
+
 export const arSupport: ArSupport = {
   isWorldTrackingSupported: () => getSwitch('worldTracking') !== 'unsupported',
 };
-
-// NOT_IMPLEMENTED
-export function ArView() {
-  return null;
-}

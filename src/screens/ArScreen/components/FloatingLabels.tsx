@@ -1,0 +1,69 @@
+import {useAtomValue} from 'jotai';
+import {useState} from 'react';
+import {View} from 'react-native';
+
+import {getMaxTagWidth, projectLabels} from '@/models/ar/labelLayout';
+import type {ArLabel} from '@/models/ar/labels';
+import type {Point, Size} from '@/models/geometry';
+
+import type {PoseAtom} from '../hooks/useArSession';
+import {LabelTag} from './LabelTag';
+
+interface FloatingLabelsProps {
+  labels: readonly ArLabel[];
+  poseAtom: PoseAtom;
+  viewSize: Size;
+  /** Pressing a tag opens its object. */
+  isPressable?: boolean;
+}
+
+/** A transform moves a view without a layout pass. */
+function translateTo({x, y}: Point) {
+  return {transform: [{translateX: x}, {translateY: y}]};
+}
+
+export function FloatingLabels({
+  labels,
+  poseAtom,
+  viewSize,
+  isPressable = false,
+}: FloatingLabelsProps) {
+  const pose = useAtomValue(poseAtom);
+  const [tagSizes, setTagSizes] = useState<Record<string, Size>>({});
+  const projectedLabels = pose
+    ? projectLabels(labels, pose, viewSize, tagSizes)
+    : [];
+  // A tag is mounted once, transparent, to be measured.
+  const labelsWithTags = projectedLabels.filter(
+    ({object, tag}) => tag || !tagSizes[object.id],
+  );
+
+  return (
+    <View
+      pointerEvents={isPressable ? 'box-none' : 'none'}
+      className="absolute inset-0">
+      {projectedLabels.map(({object, dot}) => (
+        <View
+          key={object.id}
+          testID="ar-dot"
+          className="absolute -left-2 -top-2 h-4 w-4 rounded-full border-2 border-white bg-ember"
+          style={translateTo(dot)}
+        />
+      ))}
+      {labelsWithTags.map(({object, tag}) => (
+        <View
+          key={object.id}
+          className="absolute left-0 top-0"
+          style={[
+            {maxWidth: getMaxTagWidth(viewSize)},
+            tag ? translateTo(tag) : {opacity: 0},
+          ]}
+          onLayout={({nativeEvent: {layout}}) =>
+            setTagSizes(sizes => ({...sizes, [object.id]: layout}))
+          }>
+          <LabelTag object={object} isPressable={isPressable} />
+        </View>
+      ))}
+    </View>
+  );
+}
