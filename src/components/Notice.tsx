@@ -37,7 +37,7 @@ export function Notice({
 }: NoticeProps) {
   const {background, icon, iconColor} = TONES[tone];
   const isAlert = tone === 'danger';
-  useAnnouncement(isAlert ? message : undefined);
+  useAnnouncement(tone === 'info' ? undefined : message);
   return (
     <View
       role={isAlert ? 'alert' : undefined}

@@ -22,7 +22,7 @@ export function SectionHeader({
   return (
     <View>
       {!isFirst && <View className="mt-3 h-2.5 bg-band" />}
-      <View className="min-h-14 flex-row flex-wrap items-center justify-between px-2 pt-2">
+      <View className="min-h-14 flex-row flex-wrap content-center items-center justify-between px-2 pt-2">
         <AppText
           role="heading"
           aria-level={2}

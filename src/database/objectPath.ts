@@ -36,7 +36,7 @@ async function loadSteps(
 }
 
 /** An imported object may be pinned in other zones too; pins in its own zone come first. */
-function listPins(db: Database, object: HomeObject) {
+export function listPins(db: Database, object: HomeObject) {
   return db
     .selectFrom('pins')
     .innerJoin('photos', 'photos.id', 'pins.photoId')
