@@ -6,7 +6,8 @@ import type {Clock} from '@/ports/clock';
 import type {KeyValueStore} from '@/ports/keyValueStore';
 
 const STORAGE_KEY = 'localBilling.entitlement';
-const DELAY_MS = 20_000;
+/** Longer than the app waits for Billing, so a delayed response arrives after its timeout. */
+const DELAY_MS = 60_000;
 
 const PLANS: Plan[] = [
   {id: 'pro.yearly', title: 'Yearly', price: '$24.99', period: 'year'},

@@ -1,4 +1,4 @@
-import {isEntitlementActive} from './entitlement';
+import {describeEntitlement, isEntitlementActive} from './entitlement';
 
 const ENTITLEMENT = {
   isPro: true,
@@ -26,4 +26,14 @@ test('an entitlement that the store has ended gets no grace period', () => {
 
 test('a missing entitlement is not active', () => {
   expect(isEntitlementActive(null, new Date('2027-03-11'))).toBe(false);
+});
+
+test.each([
+  [null, '2027-03-01', /^You are on the free plan$/],
+  [{...ENTITLEMENT, expiresAt: null}, '2027-03-01', /no end date/],
+  [ENTITLEMENT, '2027-03-01', /^Active until 1[01] Mar 2027$/],
+  [ENTITLEMENT, '2027-03-12', /Go online by 1[78] Mar 2027/],
+  [ENTITLEMENT, '2027-03-20', /^Your plan has ended/],
+])('describes the entitlement %j on %s', (entitlement, now, expected) => {
+  expect(describeEntitlement(entitlement, new Date(now))).toMatch(expected);
 });

@@ -50,7 +50,7 @@ export function ProBenefits({
         {requestedFeature
           ? `${BENEFITS[requestedFeature].title} needs Pro. `
           : null}
-        Your records, import and backup are always free.
+        Records, import and backup stay free.
       </AppText>
       {Object.entries(BENEFITS).map(([feature, benefit]) => (
         <View key={feature} accessible className="flex-row items-center gap-3">
