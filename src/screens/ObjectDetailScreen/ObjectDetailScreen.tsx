@@ -1,6 +1,17 @@
-import {Screen} from '@/components/Screen';
+import {UnavailableScreen} from '@/components/UnavailableScreen';
+import {findObjectDetail} from '@/database/objects/objectDetail';
+import {useDatabaseQuery} from '@/hooks/useDatabaseQuery';
+import type {RouteProps} from '@/navigation/routes';
 
-export function ObjectDetailScreen() {
-  // NOT_IMPLEMENTED
-  return <Screen title="ObjectDetail" />;
+import {ObjectDetailView} from './components/ObjectDetailView';
+
+export function ObjectDetailScreen({route}: RouteProps<'ObjectDetail'>) {
+  const {objectId} = route.params;
+  const detail = useDatabaseQuery(['objectDetail', objectId], db =>
+    findObjectDetail(db, objectId),
+  );
+  if (!detail) {
+    return <UnavailableScreen data={detail} noun="object" />;
+  }
+  return <ObjectDetailView detail={detail} />;
 }

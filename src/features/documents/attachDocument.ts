@@ -1,0 +1,125 @@
+import {insertRows} from '@/database/rowQueries';
+import {encodePicture} from '@/features/photos/encodePicture';
+import {
+  commitMediaWrite,
+  createMediaPath,
+  type RecordStorage,
+  resolveMediaPath,
+} from '@/features/storage/mediaFiles';
+import {
+  discardTemporaryPath,
+  runInTemporaryDirectory,
+} from '@/features/storage/temporaryFiles';
+import {UserFacingError} from '@/models/errors';
+import {getFileExtension} from '@/models/fileName';
+import {createId} from '@/models/ids';
+import type {ObjectDocument} from '@/models/rows';
+import type {Ports} from '@/ports';
+import type {PickedFile} from '@/ports/pickers';
+
+type DocumentServices = RecordStorage &
+  Pick<Ports, 'clock' | 'geotags' | 'images' | 'scanner'>;
+
+/** Cameras can store a position outside EXIF in these formats, so they are always re-encoded. */
+const CAMERA_MIME = /^image\/(jpeg|hei[cf]|avif|webp)$/;
+
+interface DocumentContent extends Pick<ObjectDocument, 'title' | 'mime'> {
+  extension: string;
+  writeFile(targetPath: string): Promise<unknown>;
+}
+
+async function storeDocument(
+  services: DocumentServices,
+  objectId: string,
+  {title, mime, extension, writeFile}: DocumentContent,
+): Promise<ObjectDocument> {
+  const filePath = createMediaPath(extension);
+  const addedAt = services.clock.getNow().toISOString();
+  const document = {id: createId(), objectId, title, filePath, mime, addedAt};
+  await commitMediaWrite(services, {
+    paths: [filePath],
+    writeFiles: () => writeFile(resolveMediaPath(services.files, filePath)),
+    writeRows: transaction => insertRows(transaction, 'documents', [document]),
+  });
+  return document;
+}
+
+function getDefaultTitle({name}: PickedFile): string {
+  const baseName = name.slice(0, name.length - getFileExtension(name).length);
+  return baseName.trim() || name;
+}
+
+/** Attaches `source` at full resolution and with no GPS position, then removes the temporary file. */
+export async function attachPicture(
+  services: DocumentServices,
+  objectId: string,
+  source: PickedFile,
+): Promise<ObjectDocument> {
+  try {
+    return await storeDocument(services, objectId, {
+      title: getDefaultTitle(source),
+      mime: 'image/jpeg',
+      extension: '.jpg',
+      writeFile: path => encodePicture(services.images, source, path, Infinity),
+    });
+  } finally {
+    await discardTemporaryPath(services.files, source.path);
+  }
+}
+
+async function canRevealPosition(
+  {geotags}: DocumentServices,
+  {mime, path}: PickedFile,
+): Promise<boolean> {
+  return (
+    CAMERA_MIME.test(mime ?? '') ||
+    (await geotags.findGeotaggedPaths([path])).length > 0
+  );
+}
+
+/** Attaches `source` unchanged, unless it can reveal a GPS position, then removes the temporary file. */
+export async function attachFile(
+  services: DocumentServices,
+  objectId: string,
+  source: PickedFile,
+): Promise<ObjectDocument> {
+  const {files} = services;
+  try {
+    if (!(await files.getFileSize(source.path))) {
+      throw new UserFacingError(
+        `“${source.name}” is empty or could not be read. Check that it opens in Files.`,
+      );
+    }
+    if (await canRevealPosition(services, source)) {
+      return await attachPicture(services, objectId, source);
+    }
+    return await storeDocument(services, objectId, {
+      title: getDefaultTitle(source),
+      mime: source.mime ?? 'application/octet-stream',
+      extension: getFileExtension(source.name),
+      writeFile: path => files.moveFile(source.path, path),
+    });
+  } finally {
+    await discardTemporaryPath(files, source.path);
+  }
+}
+
+/** Shows the scanner and attaches its PDF. Resolves with null on cancel. */
+export function attachScan(
+  services: DocumentServices,
+  objectId: string,
+): Promise<ObjectDocument | null> {
+  const {files, scanner} = services;
+  return runInTemporaryDirectory(files, async directory => {
+    const scanPath = `${directory}/scan.pdf`;
+    if ((await scanner.scanToPdf(scanPath)) === 'cancelled') {
+      return null;
+    }
+    return storeDocument(services, objectId, {
+      title: 'Scan',
+      mime: 'application/pdf',
+      extension: '.pdf',
+      writeFile: path => files.moveFile(scanPath, path),
+    });
+  });
+}
