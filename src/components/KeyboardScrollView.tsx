@@ -1,0 +1,54 @@
+import {useEffect, useRef} from 'react';
+import {
+  Keyboard,
+  ScrollView,
+  type ScrollViewProps,
+  TextInput,
+} from 'react-native';
+
+/** Leaves room for the hint or error below a field. */
+const BOTTOM_MARGIN = 36;
+
+/**
+ * Scrolls the focused field into view once the keyboard has shrunk this view.
+ * iOS does that itself only for single-line fields, and before the view shrinks.
+ */
+export function KeyboardScrollView(props: Omit<ScrollViewProps, 'onScroll'>) {
+  const scrollRef = useRef<ScrollView>(null);
+  const scrollOffset = useRef(0);
+
+  useEffect(() => {
+    function revealFocusedInput() {
+      const input = TextInput.State.currentlyFocusedInput();
+      const viewport = scrollRef.current?.getNativeScrollRef();
+      if (!input || !viewport?.contains(input)) {
+        return;
+      }
+      const hiddenHeight =
+        input.getBoundingClientRect().bottom +
+        BOTTOM_MARGIN -
+        viewport.getBoundingClientRect().bottom;
+      if (hiddenHeight > 0) {
+        scrollRef.current?.scrollTo({y: scrollOffset.current + hiddenHeight});
+      }
+    }
+
+    const subscription = Keyboard.addListener(
+      'keyboardDidShow',
+      revealFocusedInput,
+    );
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={16}
+      onScroll={event => {
+        scrollOffset.current = event.nativeEvent.contentOffset.y;
+      }}
+      {...props}
+    />
+  );
+}
