@@ -1,3 +1,5 @@
+import type {PlatformServices} from '@/ServicesContext';
+
 import {arSupport, ArView} from './ar';
 import {archive} from './archive';
 import {cameraPermission, CameraView} from './camera';
@@ -17,7 +19,7 @@ import {sharing} from './sharing';
 import {sqlEngine} from './sql';
 
 /** The iPhone's implementation of every port except billing, which each entry point supplies. */
-export const nativeServices = {
+export const nativeServices: Omit<PlatformServices, 'billing'> = {
   ar: arSupport,
   archive,
   cameraPermission,
