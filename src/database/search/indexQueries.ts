@@ -11,11 +11,6 @@ export function joinConditions(conditions: Condition[]): Condition {
   return conditions.length > 0 ? sql.join(conditions, sql` AND `) : sql`TRUE`;
 }
 
-/** Holds for an entry that has a term that meets `termCondition`. */
-export function createHasTermCondition(termCondition: Condition): Condition {
-  return sql`entry.id IN (SELECT entryId FROM ${POSTINGS} WHERE ${termCondition})`;
-}
-
 /**
  * Lists the ids of the entries that meet `entryConditions`. Those that meet an
  * earlier one of `orderConditions` come first, and ties are in natural order.

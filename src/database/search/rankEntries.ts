@@ -11,7 +11,6 @@ import type {Database} from '../schema';
 import {
   type Condition,
   countPostings,
-  createHasTermCondition,
   queryEntries,
   queryPostings,
 } from './indexQueries';
@@ -28,24 +27,88 @@ const RANK_5: WordRule = {
   match: 'substring',
 };
 
-/** A term with fewer postings than this is cheap to rank in full. */
-const RARE_POSTING_COUNT = 600;
+/** Terms with more postings than this count as equally common. */
+const MAX_POSTING_COUNT = 1500;
 
-async function findRareTerm(
+interface RankRequest {
+  foldedQuery: string;
+  scopeConditions: Condition[];
+  limit: number;
+}
+
+/** An entry keeps its first position, which is its best rank. */
+function mergeRanks(betterIds: number[], worseIds: number[], limit: number) {
+  return [...new Set([...betterIds, ...worseIds])].slice(0, limit);
+}
+
+async function rankByLabel(
+  db: Database,
+  {foldedQuery, scopeConditions, limit}: RankRequest,
+): Promise<number[]> {
+  const isExactLabel = sql`entry.label = ${foldedQuery}`;
+  const isLabelKey = sql`term.field = 'label' AND term.text = ${createLabelKey(foldedQuery)}`;
+  return mergeRanks(
+    await queryEntries(db, [isExactLabel, ...scopeConditions], limit),
+    await queryPostings(db, isLabelKey, scopeConditions, limit),
+    limit,
+  );
+}
+
+/** Any term of a query leads to every match, so the choice affects only speed. */
+async function findRarestTerm(
   db: Database,
   queryTerms: readonly string[],
-): Promise<string | null> {
-  let rareTerm = null;
-  let minCount = RARE_POSTING_COUNT;
+): Promise<string> {
+  let rarestTerm = queryTerms[0] ?? '';
+  if (queryTerms.length === 1) {
+    return rarestTerm;
+  }
+  let minCount = MAX_POSTING_COUNT;
   for (const queryTerm of queryTerms) {
     const condition = createTermCondition(queryTerm, RANK_5);
     const postingCount = await countPostings(db, condition, minCount);
     if (postingCount < minCount) {
-      rareTerm = queryTerm;
+      rarestTerm = queryTerm;
       minCount = postingCount;
     }
   }
-  return rareTerm;
+  return rarestTerm;
+}
+
+async function rankByWords(
+  db: Database,
+  {foldedQuery, scopeConditions, limit}: RankRequest,
+): Promise<number[]> {
+  const words = listWords(foldedQuery);
+  const terms = listTextTerms(markWordStarts(foldedQuery));
+  const rarestTerm = await findRarestTerm(db, terms);
+  const listMatches = (rule: WordRule) =>
+    queryPostings(
+      db,
+      createTermCondition(rarestTerm, rule),
+      [createEntryCondition(words, rule), ...scopeConditions],
+      limit,
+    );
+
+  // Terms that seldom occur together would cost a full scan of postings for each rank.
+  if (terms.length > 1) {
+    const allIds = await listMatches(RANK_5);
+    if (allIds.length < limit) {
+      const betterRanks = [RANK_3, RANK_4].map(rule =>
+        createEntryCondition(words, rule),
+      );
+      const isMatch = sql`entry.id IN (${sql.join(allIds)})`;
+      return queryEntries(db, [isMatch], limit, betterRanks);
+    }
+  }
+
+  let entryIds: number[] = [];
+  for (const rule of [RANK_3, RANK_4, RANK_5]) {
+    if (entryIds.length < limit) {
+      entryIds = mergeRanks(entryIds, await listMatches(rule), limit);
+    }
+  }
+  return entryIds;
 }
 
 /**
@@ -59,58 +122,10 @@ async function findRareTerm(
  */
 export async function rankEntries(
   db: Database,
-  foldedQuery: string,
-  scopeConditions: Condition[],
-  limit: number,
+  request: RankRequest,
 ): Promise<number[]> {
-  const words = listWords(foldedQuery);
-  const terms = listTextTerms(markWordStarts(foldedQuery));
-  const listConditions = (rule: WordRule) => [
-    createEntryCondition(words, rule),
-    ...scopeConditions,
-  ];
-
-  // A Set keeps each entry at its first position, which is its best rank.
-  const entryIds = new Set<number>();
-  async function appendMatches(findMatches: () => Promise<number[]>) {
-    if (entryIds.size < limit) {
-      (await findMatches()).forEach(entryId => entryIds.add(entryId));
-    }
-  }
-
-  const exactLabel = sql`entry.label = ${foldedQuery}`;
-  await appendMatches(() =>
-    queryEntries(db, [exactLabel, ...scopeConditions], limit),
-  );
-  const labelKey = sql`term.field = 'label' AND term.text = ${createLabelKey(foldedQuery)}`;
-  await appendMatches(() =>
-    queryPostings(db, labelKey, scopeConditions, limit),
-  );
-
-  // Any term of the query leads to every match, so this choice affects only speed.
-  const rareTerm = terms.length > 1 ? await findRareTerm(db, terms) : null;
-  if (rareTerm === null) {
-    for (const rule of [RANK_3, RANK_4, RANK_5]) {
-      const firstTerm = createTermCondition(terms[0] ?? '', rule);
-      await appendMatches(() =>
-        queryPostings(db, firstTerm, listConditions(rule), limit),
-      );
-    }
-  } else {
-    const hasRareTerm = createHasTermCondition(
-      createTermCondition(rareTerm, RANK_5),
-    );
-    const betterRanks = [RANK_3, RANK_4].map(rule =>
-      createEntryCondition(words, rule),
-    );
-    await appendMatches(() =>
-      queryEntries(
-        db,
-        [hasRareTerm, ...listConditions(RANK_5)],
-        limit,
-        betterRanks,
-      ),
-    );
-  }
-  return [...entryIds].slice(0, limit);
+  const labelIds = await rankByLabel(db, request);
+  return labelIds.length === request.limit
+    ? labelIds
+    : mergeRanks(labelIds, await rankByWords(db, request), request.limit);
 }

@@ -58,7 +58,7 @@ async function findObjectIds(
   const entryIds =
     foldedQuery === ''
       ? await queryEntries(db, scopeConditions, limit)
-      : await rankEntries(db, foldedQuery, scopeConditions, limit);
+      : await rankEntries(db, {foldedQuery, scopeConditions, limit});
   return listObjectIds(db, entryIds);
 }
 

@@ -1,13 +1,11 @@
 import {foldCharacters} from '../foldText';
+import {splitCharacters} from '../splitCharacters';
 import {markWordStarts, WORD_START} from './searchText';
 
 export interface TextSpan {
   text: string;
   isMatch: boolean;
 }
-
-/** A character with its combining marks, which must not be styled apart. */
-const CHARACTER_CLUSTERS = /\P{M}\p{M}*|\p{M}+/gu;
 
 const EXCERPT_LEAD_LENGTH = 24;
 
@@ -34,9 +32,9 @@ export function splitMatches(
   text: string,
   foldedWords: readonly string[],
 ): TextSpan[] {
-  // Folding changes lengths, so each cluster records its range in the folded text.
+  // Folding changes lengths, so each character records its range in the folded text.
   let markedText = WORD_START;
-  const clusters = (text.match(CHARACTER_CLUSTERS) ?? []).map(source => {
+  const characters = splitCharacters(text).map(source => {
     const start = markedText.length;
     markedText += markWordStarts(foldCharacters(source));
     return {source, start, end: markedText.length};
@@ -50,7 +48,7 @@ export function splitMatches(
   }
 
   const spans: TextSpan[] = [];
-  for (const {source, start, end} of clusters) {
+  for (const {source, start, end} of characters) {
     const isMatch = matchMask.subarray(start, end).includes(1);
     const lastSpan = spans.at(-1);
     if (lastSpan?.isMatch === isMatch) {
@@ -70,10 +68,10 @@ export function createExcerpt(
   const line = text.replace(/\s+/g, ' ');
   const [firstSpan] = splitMatches(line, foldedWords);
   const lead = firstSpan?.isMatch === false ? firstSpan.text : '';
-  const leadClusters = lead.match(CHARACTER_CLUSTERS) ?? [];
-  if (leadClusters.length <= EXCERPT_LEAD_LENGTH) {
+  const leadCharacters = splitCharacters(lead);
+  if (leadCharacters.length <= EXCERPT_LEAD_LENGTH) {
     return line;
   }
-  const shortLead = leadClusters.slice(-EXCERPT_LEAD_LENGTH).join('');
+  const shortLead = leadCharacters.slice(-EXCERPT_LEAD_LENGTH).join('');
   return `…${shortLead.replace(/^\S* /, '')}${line.slice(lead.length)}`;
 }

@@ -2,6 +2,8 @@
 export const WORD_START = '\t';
 
 const WORD_SEPARATORS = /[\s\p{P}\p{S}]/gu;
+/** Text up to a word start or a number, with that number's first digit: `b1` of `b12`. */
+const TEXT_TERMS = /[^\d\s]+(?:\t?\d)?/g;
 const LABEL_SEPARATORS = /[ \-/\\.,:;+&#|()]+/g;
 const LABEL_LIST_SEPARATORS = /[/,;+&]/;
 
@@ -24,7 +26,7 @@ export function markWordStarts(foldedText: string): string {
  * text contains another, each term of the shorter is within a term of the longer.
  */
 export function listTextTerms(markedText: string): string[] {
-  const terms = new Set(markedText.match(/[^\d\s]+/g));
+  const terms = new Set(markedText.match(TEXT_TERMS));
   for (const digits of markedText.match(/\d+/g) ?? []) {
     const pairCount = Math.max(1, digits.length - 1);
     for (let index = 0; index < pairCount; index += 1) {
