@@ -26,9 +26,21 @@ export function createNameSchema(maxLength: number) {
   );
 }
 
+/** Other writers put a space for the `T`, and write offsets as `+0200` or `+02`. */
+function normalizeInstantSyntax(text: string): string {
+  return text
+    .replace(' ', 'T')
+    .replace(
+      /(T[\d:.]+[+-]\d\d)(\d\d)?$/,
+      (_, start: string, minutes = '00') => `${start}:${minutes}`,
+    );
+}
+
 /** An ISO 8601 instant, normalised to UTC so that instants sort as text. */
-export const instantSchema = z.iso
-  .datetime({offset: true})
+export const instantSchema = z
+  .string()
+  .transform(normalizeInstantSyntax)
+  .pipe(z.iso.datetime({offset: true}))
   .transform(instant => new Date(instant).toISOString());
 
 /** A calendar day, `YYYY-MM-DD`, with no time zone. */
