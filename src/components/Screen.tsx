@@ -3,12 +3,13 @@ import {useNavigation} from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
 import {type ReactNode, useContext} from 'react';
-import {ScrollView, View} from 'react-native';
+import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
 import {KeyboardSafeView} from './KeyboardSafeView';
+import {KeyboardScrollView} from './KeyboardScrollView';
 
 export interface ScreenProps {
   title: string;
@@ -65,12 +66,11 @@ export function Screen({
           )}
         </View>
         {isScrollable ? (
-          <ScrollView
+          <KeyboardScrollView
             className="flex-1"
-            contentContainerClassName="grow pb-6"
-            keyboardShouldPersistTaps="handled">
+            contentContainerClassName="grow pb-6">
             {children}
-          </ScrollView>
+          </KeyboardScrollView>
         ) : (
           <View className="flex-1">{children}</View>
         )}

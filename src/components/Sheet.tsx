@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import {type ReactNode, useEffect} from 'react';
-import {Pressable, ScrollView, View} from 'react-native';
+import {Pressable, View} from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -8,9 +8,12 @@ import Animated, {
 } from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {useAnnouncement} from '@/hooks/useAnnouncement';
+
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
 import {KeyboardSafeView} from './KeyboardSafeView';
+import {KeyboardScrollView} from './KeyboardScrollView';
 
 const ENTRY_OFFSET = 48;
 
@@ -31,6 +34,7 @@ export function Sheet({
   isFullHeight,
   children,
 }: SheetProps) {
+  useAnnouncement(title);
   const insets = useSafeAreaInsets();
   const offset = useSharedValue(ENTRY_OFFSET);
   const entryStyle = useAnimatedStyle(() => ({
@@ -55,6 +59,7 @@ export function Sheet({
           style={[{flexShrink: 1, flexGrow: isFullHeight ? 1 : 0}, entryStyle]}>
           <View
             role="dialog"
+            collapsable={false}
             aria-label={title}
             onAccessibilityEscape={() => onDismiss()}
             className="shrink grow rounded-t-sheet bg-raised"
@@ -77,12 +82,12 @@ export function Sheet({
             {isFullHeight ? (
               <View className="flex-1">{children}</View>
             ) : (
-              <ScrollView
+              <KeyboardScrollView
                 alwaysBounceVertical={false}
-                keyboardShouldPersistTaps="handled"
+
                 contentContainerClassName="pb-3">
                 {children}
-              </ScrollView>
+              </KeyboardScrollView>
             )}
             {footer ? (
               <View className="gap-2 px-5 pb-3 pt-2">{footer}</View>

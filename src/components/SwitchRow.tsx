@@ -37,7 +37,7 @@ export function SwitchRow({
       </View>
       <View>
         <Switch
-          aria-label={label}
+          accessibilityLabel={label}
           value={value}
           onValueChange={handleChange}
           thumbColor={palette.white}

@@ -4,7 +4,7 @@ import House from 'lucide-react-native/icons/house';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
-import {View} from 'react-native';
+import {Platform, View} from 'react-native';
 
 import {AppText} from '@/components/AppText';
 import {Icon} from '@/components/Icon';
@@ -21,6 +21,9 @@ const TAB_ICONS: Record<keyof TabParams, IconComponent> = {
   Checklists: ListChecks,
   Settings,
 };
+
+// iOS has no trait for "tab", so VoiceOver would read one as plain text.
+const TAB_ROLE = Platform.select({ios: 'button', default: 'tab'} as const);
 
 /** As in the system tab bar, labels keep their size and a long press enlarges them. */
 export function TabBar({state, navigation, insets}: BottomTabBarProps) {
@@ -47,7 +50,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
         return (
           <Touchable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={route.name}
