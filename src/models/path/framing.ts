@@ -4,7 +4,7 @@ import type {TargetBounds} from './pathSteps';
 /** Any closer, and the surroundings that identify the spot are out of view. */
 const MAX_ZOOM = 1.9;
 const MAX_TARGET_SHARE = 0.6;
-const MIN_OPENING_SIZE = 64;
+const MIN_OPENING_SIZE = 88;
 const CAPTION_GAP = 6;
 
 /** The photo's position and size on the stage, in points. */

@@ -2,6 +2,7 @@ import Maximize from 'lucide-react-native/icons/maximize';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import {useState} from 'react';
 import {View} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
 
 import {AppText} from '@/components/AppText';
 import {Icon} from '@/components/Icon';
@@ -31,6 +32,7 @@ export function StepView({
   onPressTarget,
 }: StepViewProps) {
   const [showsWholePhoto, setShowsWholePhoto] = useState(false);
+  const isMotionReduced = useReducedMotion();
   const {photo, zone} = step;
   if (!photo) {
     return (
@@ -51,7 +53,7 @@ export function StepView({
         filePath={photo.filePath}
         wholeFrame={wholeFrame}
         closeFrame={closeFrame}
-        isZoomedIn={isCurrent && !showsWholePhoto}>
+        isZoomedIn={(isCurrent || isMotionReduced) && !showsWholePhoto}>
         {isCurrent && target && (
           <TargetMarker
             step={step}
@@ -72,8 +74,8 @@ export function StepView({
           // The corner away from the target, so that the button never covers it.
           className={
             target.x + target.w / 2 > 0.75
-              ? 'absolute bottom-3 left-3 bg-scrim'
-              : 'absolute bottom-3 right-3 bg-scrim'
+              ? 'absolute bottom-3 left-3 border border-outline bg-chip'
+              : 'absolute bottom-3 right-3 border border-outline bg-chip'
           }
         />
       )}

@@ -61,7 +61,7 @@ export function TargetMarker({
           borderRadius: radius,
         }}>
         {!nextZone && (
-          <View className="h-5 w-5 rounded-full border-[3px] border-white bg-ember" />
+          <View className="h-4 w-4 rounded-full border-2 border-white bg-ember" />
         )}
       </Touchable>
       <View

@@ -3,6 +3,7 @@ import {ScrollView, View} from 'react-native';
 import {AppText} from '@/components/AppText';
 import {Button} from '@/components/Button';
 import {LabelChip} from '@/components/LabelChip';
+import {LabelledValue} from '@/components/LabelledValue';
 import {ListRow} from '@/components/ListRow';
 import {ObjectRow} from '@/components/ObjectRow';
 import {SectionHeader} from '@/components/SectionHeader';
@@ -14,18 +15,6 @@ import {type Breadcrumb, formatBreadcrumb} from '@/models/breadcrumb';
 import {formatReadingRange, OBJECT_KIND_NAMES} from '@/models/displayText';
 import type {HomeObject} from '@/models/rows';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
-
-function SummaryField({label, text}: {label: string; text: string | null}) {
-  if (text === null) {
-    return null;
-  }
-  return (
-    <View accessible>
-      <AppText className="text-detail text-muted">{label}</AppText>
-      <AppText>{text}</AppText>
-    </View>
-  );
-}
 
 export function SummarySection({
   object,
@@ -59,11 +48,11 @@ export function SummarySection({
             </AppText>
           </View>
         </View>
-        <SummaryField label="Purpose" text={object.purpose} />
-        <SummaryField label="Location note" text={object.locationNote} />
-        <SummaryField
+        <LabelledValue label="Purpose" value={object.purpose} />
+        <LabelledValue label="Location note" value={object.locationNote} />
+        <LabelledValue
           label="Zone"
-          text={formatBreadcrumb([breadcrumb.home, ...breadcrumb.zones])}
+          value={formatBreadcrumb([breadcrumb.home, ...breadcrumb.zones])}
         />
         <Button
           label="Open details"
