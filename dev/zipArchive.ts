@@ -1,8 +1,8 @@
 import {
-  BlobReader,
   configure,
   type Entry,
   type FileEntry,
+  type Reader,
   ZipReader,
   ZipWriter,
 } from '@zip.js/zip.js';
@@ -13,7 +13,7 @@ configure({useWebWorkers: false});
 
 /** The file access that differs between the browser and Node. */
 export interface StreamFileSystem {
-  readFile(path: string): Promise<Blob>;
+  openReader(path: string): Promise<Reader<unknown>>;
   writeFile(path: string, content: ReadableStream<Uint8Array>): Promise<void>;
   makeDirectory(path: string): Promise<unknown>;
   /** Lists the files under `directory` recursively, relative to it. */
@@ -37,7 +37,7 @@ export function createZipArchive(
 ): Archive {
   async function readIndex(zipPath: string): Promise<Entry[] | null> {
     try {
-      const reader = new BlobReader(await files.readFile(zipPath));
+      const reader = await files.openReader(zipPath);
       return await new ZipReader(reader, {strictness: 'tolerant'}).getEntries();
     } catch {
       return null;
@@ -128,8 +128,8 @@ export function createZipArchive(
         const writer = new ZipWriter(writable, {level: compressionLevel});
         for (const [index, name] of names.entries()) {
           signal.throwIfAborted();
-          const content = await files.readFile(`${sourceDirectory}/${name}`);
-          await writer.add(name, new BlobReader(content));
+          const reader = await files.openReader(`${sourceDirectory}/${name}`);
+          await writer.add(name, reader);
           onProgress((index + 1) / names.length);
         }
         await writer.close();

@@ -28,14 +28,6 @@ function hasAnyErrorCode(error: unknown, codes: string[]): boolean {
   return codes.some(code => hasErrorCode(error, code));
 }
 
-/**
- * The library's path traversal check drops `/private` only from paths that
- * exist, so under that prefix it would refuse every entry. `/var` links to it.
- */
-function removePrivatePrefix(path: string): string {
-  return path.replace(/^\/private\/var\//, '/var/');
-}
-
 /** The library's own `signal` option rejects while native code is still writing, so it is not used. */
 function runOperation(
   startOperation: () => Promise<unknown>,
@@ -85,10 +77,7 @@ export const archive: Archive = {
   async extractEntries(zipPath, names, outputDirectory, options) {
     try {
       return await runOperation(
-        () =>
-          unzip(zipPath, removePrivatePrefix(outputDirectory), {
-            entries: names,
-          }),
+        () => unzip(zipPath, outputDirectory, {entries: names}),
         options,
       );
     } catch (error) {

@@ -1,13 +1,33 @@
-import {openAsBlob} from 'node:fs';
+import {closeSync, openSync, readSync, statSync} from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
+
+import {Reader} from '@zip.js/zip.js';
 
 import type {Archive} from '@/ports/archive';
 
 import {createZipArchive, type StreamFileSystem} from '../zipArchive';
 
+/** Reads ranges of a file, without the extra copies of Node's file-backed Blob. */
+class FileRangeReader extends Reader<string> {
+  constructor(private readonly filePath: string) {
+    super(filePath);
+    this.size = statSync(filePath).size;
+  }
+
+  override async readUint8Array(offset: number, length: number) {
+    const bytes = new Uint8Array(length);
+    const descriptor = openSync(this.filePath, 'r');
+    try {
+      return bytes.subarray(0, readSync(descriptor, bytes, 0, length, offset));
+    } finally {
+      closeSync(descriptor);
+    }
+  }
+}
+
 const streamFileSystem: StreamFileSystem = {
-  readFile: filePath => openAsBlob(filePath),
+  openReader: async filePath => new FileRangeReader(filePath),
   writeFile: (filePath, content) => fs.writeFile(filePath, content),
   makeDirectory: directory => fs.mkdir(directory, {recursive: true}),
   async listFiles(directory) {

@@ -148,7 +148,7 @@ test.each([
   [
     'an impossible date',
     editRow('tasks', {dueDate: '2027-02-29'}),
-    '“dueDate”',
+    '“dueDate”. It must be a real day',
   ],
   [
     'an instant without a time zone',

@@ -6,6 +6,13 @@ const FORMAT_VERSION = 1;
 
 const versionSchema = z.object({formatVersion: z.number()});
 
+/** These replace the row schemas' own messages, which are written for forms. */
+const FORMAT_RULES: Record<string, string> = {
+  date: 'It must be a real day, written YYYY-MM-DD.',
+  datetime: 'It must be an ISO 8601 time with Z or an offset.',
+  regex: 'It must be a decimal such as 129.90.',
+};
+
 function describeIssue(issue: z.core.$ZodRawIssue): string {
   if (issue.input === undefined || issue.input === null) {
     return 'It is missing.';
@@ -15,8 +22,6 @@ function describeIssue(issue: z.core.$ZodRawIssue): string {
       return `It must be of type ${issue.expected}.`;
     case 'invalid_value':
       return `It must be one of ${issue.values.join(', ')}.`;
-    case 'invalid_format':
-      return `It is not a valid ${issue.format}.`;
     case 'too_big':
     case 'too_small':
       return typeof issue.input === 'number'
@@ -40,7 +45,11 @@ export function parseOrRefuse<Schema extends z.ZodType>(
   const [issue] = result.error.issues;
   const field = issue?.path.join('.');
   const problem = field ? `has an invalid “${field}”` : 'is invalid';
-  throw new DamagedPackageError(`${subject} ${problem}. ${issue?.message}`);
+  const formatRule =
+    issue?.code === 'invalid_format' ? FORMAT_RULES[issue.format] : undefined;
+  throw new DamagedPackageError(
+    `${subject} ${problem}. ${formatRule ?? issue?.message}`,
+  );
 }
 
 /** Parses manifest.json or backup.json. The version is checked first, because a newer one may have any shape. */
