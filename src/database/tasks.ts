@@ -1,23 +1,31 @@
 import {createId} from '@/models/ids';
 import {createSortKey, sortByKey} from '@/models/naturalOrder';
-import type {Task} from '@/models/rows';
+import type {HomeObject, Task} from '@/models/rows';
 import {getNextDueDate} from '@/models/tasks/recurrence';
+import {
+  MAX_REMINDER_COUNT,
+  type ReminderTask,
+} from '@/models/tasks/reminderRules';
+import type {TaskFields} from '@/models/tasks/taskForm';
 
 import {findRow, insertRows, updateRow} from './rowQueries';
 import type {Database} from './schema';
 
 export interface TaskSummary extends Task {
-  homeName: string;
   objectName: string | null;
+}
+
+export interface TaskDetails {
+  task: Task;
+  object: HomeObject | null;
 }
 
 function selectTaskSummaries(db: Database) {
   return db
     .selectFrom('tasks')
-    .innerJoin('homes', 'homes.id', 'tasks.homeId')
     .leftJoin('objects', 'objects.id', 'tasks.objectId')
     .selectAll('tasks')
-    .select(['homes.name as homeName', 'objects.name as objectName']);
+    .select('objects.name as objectName');
 }
 
 /** Lists the tasks of every home by due date, then by title. */
@@ -25,6 +33,74 @@ export async function listTasks(db: Database): Promise<TaskSummary[]> {
   return sortByKey(
     await selectTaskSummaries(db).orderBy('tasks.id').execute(),
     task => task.dueDate + createSortKey(task.title),
+  );
+}
+
+/** Lists the nearest open tasks that are due on or after `firstDay`, as many as can have a reminder. */
+export function listReminderTasks(
+  db: Database,
+  firstDay: string,
+): Promise<ReminderTask[]> {
+  return selectTaskSummaries(db)
+    .innerJoin('homes', 'homes.id', 'tasks.homeId')
+    .select('homes.name as homeName')
+    .where('status', '=', 'open')
+    .where('dueDate', '>=', firstDay)
+    .orderBy('dueDate')
+    .orderBy('tasks.id')
+    .limit(MAX_REMINDER_COUNT)
+    .execute();
+}
+
+export async function findTaskDetails(
+  db: Database,
+  taskId: string,
+): Promise<TaskDetails | null> {
+  const task = await findRow(db, 'tasks', taskId);
+  if (!task) {
+    return null;
+  }
+  const object =
+    task.objectId === null ? null : await findRow(db, 'objects', task.objectId);
+  return {task, object};
+}
+
+/** Returns what the task form starts from: a stored task, an object and its home, or nothing. */
+export async function findTaskDraft(
+  db: Database,
+  {taskId, objectId}: {taskId?: string; objectId?: string},
+): Promise<{task: Partial<Task>; object: HomeObject | null} | null> {
+  if (taskId !== undefined) {
+    return findTaskDetails(db, taskId);
+  }
+  if (objectId === undefined) {
+    return {task: {}, object: null};
+  }
+  const object = await findRow(db, 'objects', objectId);
+  const zone = object && (await findRow(db, 'zones', object.zoneId));
+  return zone && {task: {homeId: zone.homeId}, object};
+}
+
+export async function createTask(
+  db: Database,
+  fields: TaskFields,
+): Promise<void> {
+  await insertRows(db, 'tasks', [
+    {...fields, id: createId(), status: 'open', notifyId: null},
+  ]);
+}
+
+/** A recurring task is always open, so making a done task recur reopens it. */
+export function updateTask(
+  db: Database,
+  taskId: string,
+  fields: TaskFields,
+): Promise<void> {
+  return updateRow(
+    db,
+    'tasks',
+    taskId,
+    fields.type === 'recurring' ? {...fields, status: 'open'} : fields,
   );
 }
 

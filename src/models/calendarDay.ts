@@ -19,7 +19,7 @@ export function formatCalendarDay(day: string): string {
 }
 
 /** Formats the local day and time of `instant`. */
-export function formatInstant(instant: string): string {
+export function formatInstant(instant: Date | string): string {
   return dayjs(instant).format('D MMM YYYY, HH:mm');
 }
 

@@ -1,7 +1,7 @@
 import {AppText} from '@/components/AppText';
 import {Button} from '@/components/Button';
 import {ListRow} from '@/components/ListRow';
-import {useCompleteTask} from '@/hooks/tasks/useCompleteTask';
+import {useTaskStatus} from '@/hooks/useTaskStatus';
 import {useToday} from '@/hooks/useClockValue';
 import type {Task} from '@/models/rows';
 import {isTaskOverdue} from '@/models/tasks/taskGroups';
@@ -17,7 +17,7 @@ interface TaskRowProps {
 export function TaskRow({task, context}: TaskRowProps) {
   const navigation = useAppNavigation();
   const today = useToday();
-  const {commitCompletion, isLocked} = useCompleteTask();
+  const {markComplete, isLocked} = useTaskStatus();
   const recurrence = formatRecurrence(task);
   return (
     <ListRow
@@ -35,7 +35,7 @@ export function TaskRow({task, context}: TaskRowProps) {
             disabled={isLocked}
             // The lock is brief: dimming every row's button would look like a flicker.
             className="opacity-100"
-            onPress={() => commitCompletion(task)}
+            onPress={() => markComplete(task)}
           />
         )
       }>

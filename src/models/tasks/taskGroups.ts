@@ -12,12 +12,17 @@ export function isTaskOverdue(
   return task.status === 'open' && task.dueDate < today;
 }
 
-/** Returns the non-empty groups in display order. "This week" is `today` and the next six days. */
+/** "This week" is `today` and the next six days. */
+export function getLastDayOfWeek(today: string): string {
+  return addInterval(today, 6, 'day');
+}
+
+/** Returns the non-empty groups in display order. */
 export function groupOpenTasks<Item extends Pick<Task, 'status' | 'dueDate'>>(
   openTasks: readonly Item[],
   today: string,
 ): {group: TaskGroup; tasks: Item[]}[] {
-  const lastDayOfWeek = addInterval(today, 6, 'day');
+  const lastDayOfWeek = getLastDayOfWeek(today);
   const tasksByGroup = groupByKey(openTasks, (task): TaskGroup => {
     if (isTaskOverdue(task, today)) {
       return 'overdue';

@@ -2,16 +2,18 @@ import {countDaysBetween, formatCalendarDay} from '../calendarDay';
 import {formatCount} from '../displayText';
 import type {Task} from '../rows';
 import {getInterval, type TaskSchedule} from './recurrence';
+import {getLastDayOfWeek} from './taskGroups';
 
-const MAX_RELATIVE_DAY_COUNT = 6;
 const RELATIVE_DAY_NAMES = new Map([
   [-1, 'yesterday'],
   [0, 'today'],
   [1, 'tomorrow'],
 ]);
 
-export function formatDueStatus(
-  {status, dueDate}: Pick<Task, 'status' | 'dueDate'>,
+type DueState = Pick<Task, 'status' | 'dueDate'>;
+
+export function formatRelativeStatus(
+  {status, dueDate}: DueState,
   today: string,
 ): string {
   if (status === 'done') {
@@ -22,12 +24,14 @@ export function formatDueStatus(
   if (dayName) {
     return `Due ${dayName}`;
   }
-  if (dayCount < 0) {
-    return `${-dayCount} days overdue`;
-  }
-  return dayCount <= MAX_RELATIVE_DAY_COUNT
-    ? `Due in ${dayCount} days`
-    : `Due ${formatCalendarDay(dueDate)}`;
+  return dayCount < 0 ? `${-dayCount} days overdue` : `Due in ${dayCount} days`;
+}
+
+/** Like `formatRelativeStatus`, but gives the date of a task that is due after this week. */
+export function formatDueStatus(task: DueState, today: string): string {
+  return task.status === 'open' && task.dueDate > getLastDayOfWeek(today)
+    ? `Due ${formatCalendarDay(task.dueDate)}`
+    : formatRelativeStatus(task, today);
 }
 
 /** Returns null for a one-time task. */

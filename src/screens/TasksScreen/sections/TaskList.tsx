@@ -1,0 +1,106 @@
+import {FlashList} from '@shopify/flash-list';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import {useMemo, useState} from 'react';
+import {View} from 'react-native';
+
+import {type Choice, ChoiceChips} from '@/components/ChoiceChips';
+import {EmptyState} from '@/components/EmptyState';
+import {SectionHeader} from '@/components/SectionHeader';
+import {TaskRow} from '@/components/tasks/TaskRow';
+import type {TaskSummary} from '@/database/tasks';
+import {useToday} from '@/hooks/useClockValue';
+import {getVisibleHomeName, type HomeNames} from '@/hooks/useHomeNames';
+import {groupOpenTasks, type TaskGroup} from '@/models/tasks/taskGroups';
+
+import {ReminderBanner} from './ReminderBanner';
+
+type TaskStatus = TaskSummary['status'];
+type ListEntry = TaskGroup | TaskSummary;
+
+const STATUS_CHOICES: Choice<TaskStatus>[] = [
+  {value: 'open', label: 'Open'},
+  {value: 'done', label: 'Done'},
+];
+const GROUP_TITLES: Record<TaskGroup, string> = {
+  overdue: 'Overdue',
+  thisWeek: 'Due this week',
+  later: 'Later',
+};
+const EMPTY_TEXTS = {
+  open: {title: 'All done', message: 'Add a task when the next job comes up.'},
+  done: {
+    title: 'No done tasks',
+    message:
+      'One-time tasks come here once completed. Recurring tasks stay open.',
+  },
+};
+
+function createEntries(
+  tasks: readonly TaskSummary[],
+  status: TaskStatus,
+  today: string,
+): ListEntry[] {
+  const matchingTasks = tasks.filter(task => task.status === status);
+  return status === 'done'
+    ? matchingTasks.reverse()
+    : groupOpenTasks(matchingTasks, today).flatMap(section => [
+        section.group,
+        ...section.tasks,
+      ]);
+}
+
+interface TaskListProps {
+  tasks: readonly TaskSummary[];
+  homeNames: HomeNames;
+}
+
+export function TaskList({tasks, homeNames}: TaskListProps) {
+  const today = useToday();
+  const [status, setStatus] = useState<TaskStatus>('open');
+  const entries = useMemo(
+    () => createEntries(tasks, status, today),
+    [tasks, status, today],
+  );
+
+  function renderEntry({item, index}: {item: ListEntry; index: number}) {
+    if (typeof item === 'string') {
+      return <SectionHeader title={GROUP_TITLES[item]} isFirst={index === 0} />;
+    }
+    const homeName = getVisibleHomeName(homeNames, item.homeId);
+    return (
+      <TaskRow
+        task={item}
+        context={[item.objectName, homeName].filter(Boolean).join(' · ')}
+      />
+    );
+  }
+
+  return (
+    <>
+      <View className="px-5 pb-2">
+        <ChoiceChips<TaskStatus>
+          label="Tasks to show"
+          choices={STATUS_CHOICES}
+          value={status}
+          onChange={setStatus}
+        />
+      </View>
+      <FlashList
+        key={status}
+        data={entries}
+        renderItem={renderEntry}
+        keyExtractor={entry => (typeof entry === 'string' ? entry : entry.id)}
+        getItemType={entry => typeof entry}
+        // Otherwise the list would scroll after a completed task to its next due date.
+        maintainVisibleContentPosition={{disabled: true}}
+        ListHeaderComponent={
+          status === 'open' && entries.length > 0 ? ReminderBanner : null
+        }
+        ListEmptyComponent={
+          <EmptyState icon={CalendarCheck} {...EMPTY_TEXTS[status]} />
+        }
+        ListFooterComponent={<View className="h-4" />}
+      />
+    </>
+  );
+}
