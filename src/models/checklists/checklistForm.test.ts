@@ -1,0 +1,38 @@
+import {createObjectRow} from '../objects';
+import {
+  checklistFormSchema,
+  createItemDraft,
+  splitItemLines,
+} from './checklistForm';
+
+function parseItems(items) {
+  return checklistFormSchema.parse({title: 'Winter', homeId: 'home', items})
+    .items;
+}
+
+test('blank items are dropped', () => {
+  const items = parseItems(
+    ['', ' Drain the tap ', '  '].map(text => createItemDraft(text)),
+  );
+  expect(items).toMatchObject([{text: 'Drain the tap'}]);
+});
+
+test('a blank item with an object takes its name', () => {
+  const object = createObjectRow({
+    zoneId: 'zone',
+    name: 'Main valve',
+    kind: 'valve',
+  });
+  expect(parseItems([{...createItemDraft(), object}])).toMatchObject([
+    {text: 'Main valve', objectId: object.id},
+  ]);
+});
+
+test.each([
+  ['One ', ['One ']],
+  ['One\n', ['One', '']],
+  ['One\r\nTwo\r\n\r\n  Three', ['One', 'Two', 'Three']],
+  ['One\u2028Two', ['One', 'Two']],
+])('%j splits into %j', (text, expected) => {
+  expect(splitItemLines(text)).toEqual(expected);
+});
