@@ -15,7 +15,18 @@ function createRootById(id: string) {
   return createRoot(element);
 }
 
+/** On the phone, a tap on the photo leaves the focus in its field. */
+function keepFocusOnPhotoPress(event: MouseEvent) {
+  if (
+    event.target instanceof Element &&
+    event.target.closest('[data-testid="photo-stage"]')
+  ) {
+    event.preventDefault();
+  }
+}
+
 async function startPreview() {
+  addEventListener('mousedown', keepFocusOnPhotoPress, {capture: true});
   const services = await createBrowserServices();
   window.hearthpinDev = createDevApi(services);
   applyTextSize();

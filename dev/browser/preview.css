@@ -17,6 +17,11 @@ body {
   outline: none;
 }
 
+/* react-native-web colours the thumb of a switch that is on; iOS keeps it white. */
+#phone div:has(+ input[role='switch']) {
+  background-color: white !important;
+}
+
 #phone textarea {
   field-sizing: content;
 }
