@@ -1,3 +1,4 @@
+const {readFileSync} = require('node:fs');
 const path = require('node:path');
 
 const HtmlWebpackPlugin = require('html-webpack-plugin');
@@ -56,7 +57,13 @@ module.exports = (_, {mode}) => ({
     ],
   },
   plugins: [
-    new HtmlWebpackPlugin({template: './dev/browser/index.html'}),
+    // `template` uses a child compilation, which fails when a rebuild restarts.
+    new HtmlWebpackPlugin({
+      templateContent: readFileSync(
+        path.join(__dirname, 'browser/index.html'),
+        'utf8',
+      ),
+    }),
     new webpack.DefinePlugin({
       __DEV__: mode !== 'production',
       'process.env': JSON.stringify({NODE_ENV: mode}),
