@@ -1,15 +1,62 @@
+import {sql} from 'kysely';
+
 import {createId} from '@/models/ids';
 import {sortNaturally} from '@/models/naturalOrder';
 import type {Home} from '@/models/rows';
+import {flattenZoneTree, type ZoneTreeEntry} from '@/models/zoneTree';
 
-import {insertRows} from './rowQueries';
+import {findRow, insertRows, updateRow} from './rowQueries';
 import type {Database} from './schema';
+import {listZonesWithCovers, type ZoneWithCover} from './zoneOverview';
+
+export interface HomeWithZoneCount extends Home {
+  zoneCount: number;
+}
+
+export interface HomeSummary extends HomeWithZoneCount {
+  openTaskCount: number;
+  coverPath: string | null;
+}
+
+export interface HomeOverview {
+  home: HomeWithZoneCount;
+  zoneTree: ZoneTreeEntry<ZoneWithCover>[];
+}
 
 export async function listHomes(db: Database): Promise<Home[]> {
-  return sortNaturally(
-    await db.selectFrom('homes').selectAll().execute(),
-    home => home.name,
-  );
+  const homes = await db.selectFrom('homes').selectAll().execute();
+  return sortNaturally(homes, home => home.name);
+}
+
+export async function listHomeSummaries(db: Database): Promise<HomeSummary[]> {
+  const {rows} = await sql<HomeSummary>`
+    SELECT
+      *,
+      (SELECT count(*) FROM zones WHERE homeId = homes.id) AS zoneCount,
+      (SELECT count(*) FILTER (WHERE status = 'open') FROM tasks WHERE homeId = homes.id) AS openTaskCount,
+      (
+        SELECT filePath FROM zones JOIN photos ON photos.zoneId = zones.id
+        WHERE homeId = homes.id
+        ORDER BY parentZoneId IS NOT NULL, zones.sortIndex, zones.id, photos.sortIndex, photos.id
+        LIMIT 1
+      ) AS coverPath
+    FROM homes`.execute(db);
+  return sortNaturally(rows, home => home.name);
+}
+
+export async function findHomeOverview(
+  db: Database,
+  homeId: string,
+): Promise<HomeOverview | null> {
+  const home = await findRow(db, 'homes', homeId);
+  if (!home) {
+    return null;
+  }
+  const zones = await listZonesWithCovers(db, 'homeId', homeId);
+  return {
+    home: {...home, zoneCount: zones.length},
+    zoneTree: flattenZoneTree(zones),
+  };
 }
 
 export async function createHome(
@@ -28,4 +75,13 @@ export async function createHome(
   };
   await insertRows(db, 'homes', [home]);
   return home;
+}
+
+export function renameHome(
+  db: Database,
+  homeId: string,
+  name: string,
+  now: Date,
+): Promise<void> {
+  return updateRow(db, 'homes', homeId, {name, updatedAt: now.toISOString()});
 }

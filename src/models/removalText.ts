@@ -70,3 +70,13 @@ export function describeObjectMove(
     ? `This removes its ${placements}. Its details and history move with it, and you can pin it again in the new zone.`
     : null;
 }
+
+/** Returns null if the move removes nothing. */
+export function describeZoneMove(
+  parentName: string,
+  regionCount: number,
+): string | null {
+  return regionCount > 0
+    ? `This removes its ${formatCount(regionCount, 'area')} on the photos of “${parentName}”. Everything inside the zone moves with it.`
+    : null;
+}

@@ -31,6 +31,15 @@ export function flattenZoneTree<Row extends Zone>(
   return listDescendants(rootZoneId, 1);
 }
 
+/** Lists the zones from the top level down to `zoneId` inclusive. Empty if it is not in `homeZones`. */
+export function listZonePath(
+  homeZones: readonly Zone[],
+  zoneId: string | null,
+): Zone[] {
+  const zone = homeZones.find(({id}) => id === zoneId);
+  return zone ? [...listZonePath(homeZones, zone.parentZoneId), zone] : [];
+}
+
 /**
  * Returns the user-facing reason why the last of `parentPath` (top level first)
  * cannot have a child zone, or null if it can.
@@ -59,22 +68,21 @@ export function findMoveRefusal(
   if (parentZoneId === zone.id) {
     return 'A zone cannot be moved under itself. Choose another zone.';
   }
-  const parent = flattenZoneTree(homeZones).find(
-    entry => entry.zone.id === parentZoneId,
-  );
+  const parentPath = listZonePath(homeZones, parentZoneId);
+  const parent = parentPath.at(-1);
   if (!parent) {
     return 'That zone is not in this home. Choose another zone.';
   }
   const descendants = flattenZoneTree(homeZones, zone.id);
   if (descendants.some(entry => entry.zone.id === parentZoneId)) {
-    return `A zone cannot be moved under its own child zones. “${parent.zone.name}” is inside “${zone.name}”.`;
+    return `A zone cannot be moved under its own child zones. “${parent.name}” is inside “${zone.name}”.`;
   }
   const descendantDepth = descendants.reduce(
     (maxDepth, entry) => Math.max(maxDepth, entry.depth),
     0,
   );
-  const resultingDepth = parent.depth + 1 + descendantDepth;
+  const resultingDepth = parentPath.length + 1 + descendantDepth;
   return resultingDepth > MAX_ZONE_DEPTH
-    ? `${DEPTH_RULE} Moving “${zone.name}” under “${parent.zone.name}” would make ${resultingDepth}. Choose a zone higher up.`
+    ? `${DEPTH_RULE} Moving “${zone.name}” under “${parent.name}” would make ${resultingDepth}. Choose a zone higher up.`
     : null;
 }

@@ -3,7 +3,7 @@ import {useEffect, useEffectEvent} from 'react';
 import {createId} from '@/models/ids';
 import type {CameraViewProps} from '@/ports/camera';
 
-import {drawGrid} from '../../sample/pictures/grid';
+import {drawPanel} from '../../sample/pictures/panel';
 import {files} from './files';
 import {createSvgUri, rasterizeSvg} from './images';
 import {writeFile} from './opfs';
@@ -14,10 +14,7 @@ const CAPTURE_SIZE = {width: 3024, height: 4032};
 async function capturePhoto(): Promise<string> {
   const path = `${files.temporaryDirectory}/${createId()}.jpg`;
   await files.makeDirectory(files.temporaryDirectory);
-  await writeFile(
-    path,
-    await rasterizeSvg(drawGrid(CAPTURE_SIZE), CAPTURE_SIZE),
-  );
+  await writeFile(path, await rasterizeSvg(drawPanel(), CAPTURE_SIZE));
   return path;
 }
 
@@ -36,7 +33,7 @@ export function CameraView({isActive, isTorchOn, onReady}: CameraViewProps) {
   return (
     <img
       alt="Camera preview"
-      src={createSvgUri(drawGrid(CAPTURE_SIZE))}
+      src={createSvgUri(drawPanel())}
       style={{
         position: 'absolute',
         width: '100%',

@@ -1,80 +1,89 @@
-import {zodResolver} from '@hookform/resolvers/zod';
-import House from 'lucide-react-native/icons/house';
-import {useForm} from 'react-hook-form';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {useEffect, useRef, useState} from 'react';
+import {View} from 'react-native';
 
 import {Button} from '@/components/Button';
-import {EmptyState} from '@/components/EmptyState';
-import {TextField} from '@/components/form/TextField';
-import {ListRow} from '@/components/ListRow';
 import {Screen} from '@/components/Screen';
-import {createHome, listHomes} from '@/database/homes';
-import {useCommitWrite} from '@/hooks/useCommitWrite';
+import {type HomeSummary, listHomeSummaries} from '@/database/homes';
 import {useDatabaseQuery} from '@/hooks/useDatabaseQuery';
-import {type CloseSheet, usePresentSheet} from '@/hooks/usePresentSheet';
+import {usePresentSheet} from '@/hooks/usePresentSheet';
 import {useSaveNavState} from '@/hooks/useSaveNavState';
-import {FormSheet} from '@/modals/forms/FormSheet';
-import {type Home, homeSchema} from '@/models/rows';
+import {DeviceBackupCard} from '@/modals/handoff/DeviceBackupCard';
+import {useImportFile} from '@/modals/handoff/useImportFile';
+import {HomeNameSheet} from '@/modals/homes/HomeNameSheet';
+import {useHomeMenu} from '@/modals/homes/useHomeMenu';
 import type {RouteProps} from '@/navigation/routes';
 
-function CreateHomeSheet({onClose}: {onClose: CloseSheet<Home>}) {
-  const commitWrite = useCommitWrite();
-  const form = useForm({
-    resolver: zodResolver(homeSchema.pick({name: true})),
-    defaultValues: {name: ''},
-  });
-  return (
-    <FormSheet
-      title="New home"
-      form={form}
-      onClose={onClose}
-      onSave={({name}) =>
-        commitWrite(({db, clock}) => createHome(db, name, clock.getNow()))
-      }>
-      {submitForm => (
-        <TextField
-          name="name"
-          label="Name"
-          autoFocus
-          onSubmitEditing={submitForm}
-        />
-      )}
-    </FormSheet>
-  );
-}
+import {HomeCard} from './components/HomeCard';
+import {Welcome} from './components/Welcome';
 
-// NOT_IMPLEMENTED: cards, counts, the long-press menu and import.
 export function HomeListScreen({navigation}: RouteProps<'HomeList'>) {
-  const homes = useDatabaseQuery(['homes'], listHomes);
+  const homes = useDatabaseQuery(['homeSummaries'], listHomeSummaries);
   const presentSheet = usePresentSheet();
+  const importFile = useImportFile();
+  const showHomeMenu = useHomeMenu();
+  const list = useRef<FlashListRef<HomeSummary>>(null);
+  const [createdHomeId, setCreatedHomeId] = useState<string>();
   useSaveNavState(null);
+
+  // Homes sort by name, so a new card may be outside the viewport.
+  useEffect(() => {
+    const index = homes?.findIndex(home => home.id === createdHomeId) ?? -1;
+    if (index >= 0) {
+      list.current?.scrollToIndex({index, viewPosition: 0.5});
+      setCreatedHomeId(undefined);
+    }
+  }, [homes, createdHomeId]);
+
+  async function createHome() {
+    setCreatedHomeId(
+      await presentSheet<string>(closeSheet => (
+        <HomeNameSheet onClose={closeSheet} />
+      )),
+    );
+  }
+
+  const isEmpty = homes?.length === 0;
   return (
     <Screen
       title="Homes"
       exitButton="none"
+      isScrollable={isEmpty}
       footer={
-        <Button
-          label="Create home"
-          onPress={() =>
-            presentSheet<Home>(closeSheet => (
-              <CreateHomeSheet onClose={closeSheet} />
-            ))
-          }
-        />
+        <View className="flex-row gap-2">
+          <Button
+            label="Import handoff"
+            variant="secondary"
+            className="flex-1 px-2"
+            onPress={importFile}
+          />
+          <Button
+            label="Create home"
+            className="flex-1 px-2"
+            onPress={createHome}
+          />
+        </View>
       }>
-      {homes?.length === 0 && (
-        <EmptyState
-          icon={House}
-          title="Map your first home"
-          message="Photograph panels and valves, pin what matters, and find it again in seconds."
+      {isEmpty ? (
+        <Welcome />
+      ) : (
+        <FlashList
+          ref={list}
+          data={homes}
+          keyExtractor={home => home.id}
+          maintainVisibleContentPosition={{disabled: true}}
+          ListFooterComponent={
+            homes && <DeviceBackupCard className="mx-5 mb-4" />
+          }
+          renderItem={({item: home}) => (
+            <HomeCard
+              home={home}
+              onOpen={() => navigation.push('HomeDetail', {homeId: home.id})}
+              onShowMenu={() => showHomeMenu(home)}
+            />
+          )}
         />
       )}
-      {homes?.map(home => (
-        <ListRow
-          key={home.id}
-          title={home.name}
-          onPress={() => navigation.push('HomeDetail', {homeId: home.id})}
-        />
-      ))}
     </Screen>
   );
 }

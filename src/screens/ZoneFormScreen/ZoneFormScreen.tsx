@@ -1,6 +1,12 @@
-import {Screen} from '@/components/Screen';
+import type {RouteProps} from '@/navigation/routes';
 
-export function ZoneFormScreen() {
-  // NOT_IMPLEMENTED
-  return <Screen title="ZoneForm" />;
+import {EditZoneForm} from './components/EditZoneForm';
+import {NewZoneForm} from './components/NewZoneForm';
+
+export function ZoneFormScreen({route: {params}}: RouteProps<'ZoneForm'>) {
+  return 'zoneId' in params ? (
+    <EditZoneForm {...params} />
+  ) : (
+    <NewZoneForm {...params} />
+  );
 }

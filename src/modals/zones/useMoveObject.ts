@@ -1,21 +1,19 @@
 import {countObjectPlacements, moveObject} from '@/database/moves';
 import {findRow} from '@/database/rowQueries';
 import {listHomeZones} from '@/database/zoneContents';
-import {useCommitWrite} from '@/hooks/useCommitWrite';
 import {useServices} from '@/hooks/useServices';
 import {useToast} from '@/hooks/useToast';
-import {useConfirm} from '@/modals/useConfirm';
 import {describeObjectMove} from '@/models/removalText';
 import type {HomeObject} from '@/models/rows';
 
+import {useConfirmedMove} from './useConfirmedMove';
 import {usePickZone} from './usePickZone';
 
 /** The returned function asks for a zone and moves `object` there. It resolves with false on cancel. */
 export function useMoveObject() {
   const {db} = useServices();
   const pickZone = usePickZone();
-  const confirmAction = useConfirm();
-  const commitWrite = useCommitWrite();
+  const confirmMove = useConfirmedMove();
   const {showToast} = useToast();
 
   return async (
@@ -38,20 +36,10 @@ export function useMoveObject() {
     if (!targetZone) {
       return false;
     }
-    const warning = describeObjectMove(
-      await countObjectPlacements(db, object.id),
-    );
-    const isConfirmed =
-      warning === null ||
-      (await confirmAction({
-        title: `Move to “${targetZone.name}”?`,
-        message: warning,
-        confirmLabel: 'Move',
-      }));
-    if (isConfirmed) {
-      await commitWrite(() => moveObject(db, object.id, targetZone.id));
-      showToast(`Moved to “${targetZone.name}”.`);
-    }
-    return isConfirmed;
+    return confirmMove({
+      targetZone,
+      warning: describeObjectMove(await countObjectPlacements(db, object.id)),
+      writeMove: () => moveObject(db, object.id, targetZone.id),
+    });
   };
 }
