@@ -1,6 +1,4 @@
-import {formatCount} from './displayText';
-
-type CountedNoun = Parameters<typeof formatCount>;
+import {formatCount, formatCounts} from './displayText';
 
 export interface ZoneContentCounts {
   childZoneCount: number;
@@ -20,19 +18,8 @@ export interface ObjectPlacementCounts {
   anchorCount: number;
 }
 
-/** Returns "1 photo, 2 pins and 3 areas", omitting zero counts. Empty if all are zero. */
-function formatCountList(nouns: readonly CountedNoun[]): string {
-  const phrases = nouns
-    .filter(([count]) => count > 0)
-    .map(noun => formatCount(...noun));
-  const lastPhrase = phrases.pop() ?? '';
-  return phrases.length > 0
-    ? `${phrases.join(', ')} and ${lastPhrase}`
-    : lastPhrase;
-}
-
 export function formatPhotoMarks(counts: PhotoMarkCounts): string {
-  return formatCountList([
+  return formatCounts([
     [counts.pinCount, 'pin'],
     [counts.regionCount, 'area'],
   ]);
@@ -46,7 +33,7 @@ export function describePhotoDeletion(counts: PhotoMarkCounts): string {
 }
 
 export function describeZoneDeletion(counts: ZoneContentCounts): string {
-  const contents = formatCountList([
+  const contents = formatCounts([
     [counts.childZoneCount, 'child zone'],
     [counts.photoCount, 'photo'],
     [counts.objectCount, 'object'],
@@ -62,7 +49,7 @@ export function describeZoneDeletion(counts: ZoneContentCounts): string {
 export function describeObjectMove(
   counts: ObjectPlacementCounts,
 ): string | null {
-  const placements = formatCountList([
+  const placements = formatCounts([
     [counts.pinCount, 'pin'],
     [counts.anchorCount, 'AR label'],
   ]);

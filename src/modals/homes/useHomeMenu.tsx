@@ -1,6 +1,6 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 
 import {ProBadge} from '@/components/ProBadge';
 import type {HomeWithZoneCount} from '@/database/homes';
@@ -44,7 +44,7 @@ export function useHomeMenu(onDeleted?: () => void) {
       },
       {
         label: 'Delete',
-        icon: Trash2,
+        icon: Trash,
         isDestructive: true,
         onSelect: () => deleteHome(home),
       },

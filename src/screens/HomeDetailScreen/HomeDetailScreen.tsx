@@ -1,62 +1,24 @@
-import {FlashList} from '@shopify/flash-list';
-import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Layers from 'lucide-react-native/icons/layers';
 import {useMemo} from 'react';
 import {View} from 'react-native';
 
-import {AppText} from '@/components/AppText';
 import {Button} from '@/components/Button';
-import {EmergencyShutoffs} from '@/components/EmergencyShutoffs';
-import {EmptyState} from '@/components/EmptyState';
 import {IconButton} from '@/components/IconButton';
+import {LazyStackContent} from '@/components/LazyStackContent';
 import {Screen} from '@/components/Screen';
-import {SectionHeader} from '@/components/SectionHeader';
 import {UnavailableScreen} from '@/components/UnavailableScreen';
-import {TreeIndent} from '@/components/zones/TreeIndent';
-import {ZoneRow} from '@/components/zones/ZoneRow';
-import {findHomeOverview, type HomeOverview} from '@/database/homes';
+import {findHomeOverview} from '@/database/homes';
 import {useDatabaseQuery} from '@/hooks/useDatabaseQuery';
 import {useSaveNavState} from '@/hooks/useSaveNavState';
 import {useExportHandoff} from '@/modals/handoff/useExportHandoff';
 import {useHomeMenu} from '@/modals/homes/useHomeMenu';
-import {useReorderSheets} from '@/modals/zones/useReorderSheets';
-import {describeHomeOrigin} from '@/models/homeNames';
 import type {RouteProps} from '@/navigation/routes';
+import {useAppNavigation} from '@/navigation/useAppNavigation';
 
-function TreeHeader({home, zoneTree}: HomeOverview) {
-  const {reorderZones} = useReorderSheets();
-  const origin = describeHomeOrigin(home);
-  const topLevelZones = zoneTree
-    .filter(entry => entry.depth === 1)
-    .map(entry => entry.zone);
-  const reorderAction = {
-    label: 'Reorder',
-    icon: ArrowUpDown,
-    onPress: () => reorderZones(topLevelZones),
-  };
-  return (
-    <View>
-      {origin !== null && (
-        <AppText className="px-5 text-detail text-muted">{origin}</AppText>
-      )}
-      <EmergencyShutoffs homeId={home.id} />
-      {topLevelZones.length > 0 && (
-        <SectionHeader
-          title="Zones"
-          isFirst
-          action={topLevelZones.length > 1 ? reorderAction : undefined}
-        />
-      )}
-    </View>
-  );
-}
+import {ZoneTreeList} from './sections/ZoneTreeList';
 
-export function HomeDetailScreen({
-  navigation,
-  route,
-}: RouteProps<'HomeDetail'>) {
-  const {homeId} = route.params;
+function HomeDetail({homeId}: {homeId: string}) {
+  const navigation = useAppNavigation();
   const overview = useDatabaseQuery(['homeOverview', homeId], db =>
     findHomeOverview(db, homeId),
   );
@@ -96,28 +58,15 @@ export function HomeDetailScreen({
           />
         </View>
       }>
-      <FlashList
-        data={overview.zoneTree}
-        keyExtractor={entry => entry.zone.id}
-        // The shutoffs load after the tree, and must not be inserted above the viewport.
-        maintainVisibleContentPosition={{disabled: true}}
-        contentContainerStyle={{paddingBottom: 16}}
-        ListHeaderComponent={<TreeHeader {...overview} />}
-        ListEmptyComponent={
-          <View className="pt-12">
-            <EmptyState
-              icon={Layers}
-              title="No zones yet"
-              message="A zone is somewhere you can photograph: a utility room, an electrical panel, a cabinet. Start with a room, then add what is inside it."
-            />
-          </View>
-        }
-        renderItem={({item}) => (
-          <TreeIndent depth={item.depth}>
-            <ZoneRow zone={item.zone} />
-          </TreeIndent>
-        )}
-      />
+      <ZoneTreeList overview={overview} />
     </Screen>
+  );
+}
+
+export function HomeDetailScreen({route}: RouteProps<'HomeDetail'>) {
+  return (
+    <LazyStackContent>
+      <HomeDetail homeId={route.params.homeId} />
+    </LazyStackContent>
   );
 }

@@ -5,6 +5,7 @@ import {View} from 'react-native';
 import {BreadcrumbTrail} from '@/components/BreadcrumbTrail';
 import {Button} from '@/components/Button';
 import {IconButton} from '@/components/IconButton';
+import {LazyStackContent} from '@/components/LazyStackContent';
 import {ProgressBar} from '@/components/ProgressBar';
 import {Screen} from '@/components/Screen';
 import {UnavailableScreen} from '@/components/UnavailableScreen';
@@ -15,10 +16,9 @@ import {useAddPhotos} from '@/modals/photoSource/useAddPhotos';
 import type {RouteProps} from '@/navigation/routes';
 
 import {ZoneContentList} from './sections/ZoneContentList';
-import {useZoneMenu} from './useZoneMenu';
+import {useZoneMenu} from './hooks/useZoneMenu';
 
-export function ZoneDetailScreen({route}: RouteProps<'ZoneDetail'>) {
-  const {zoneId} = route.params;
+function ZoneDetail({zoneId}: {zoneId: string}) {
   const overview = useDatabaseQuery(['zoneOverview', zoneId], db =>
     findZoneOverview(db, zoneId),
   );
@@ -55,5 +55,13 @@ export function ZoneDetailScreen({route}: RouteProps<'ZoneDetail'>) {
       />
       <ZoneContentList overview={overview} onAddPhoto={pickAndAddPhotos} />
     </Screen>
+  );
+}
+
+export function ZoneDetailScreen({route}: RouteProps<'ZoneDetail'>) {
+  return (
+    <LazyStackContent>
+      <ZoneDetail zoneId={route.params.zoneId} />
+    </LazyStackContent>
   );
 }

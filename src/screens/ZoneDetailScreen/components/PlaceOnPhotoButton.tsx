@@ -1,26 +1,23 @@
 import {AppText} from '@/components/AppText';
 import {Touchable} from '@/components/Touchable';
-import type {RouteParams} from '@/navigation/routes';
-import {useAppNavigation} from '@/navigation/useAppNavigation';
 
 interface PlaceOnPhotoButtonProps {
   verb: 'Pin' | 'Mark';
   targetName: string;
-  editorParams: RouteParams['PhotoEditor'];
+  onPress(): unknown;
 }
 
 /** Its label has two lines, which leaves the row's width to the name. */
 export function PlaceOnPhotoButton({
   verb,
   targetName,
-  editorParams,
+  onPress,
 }: PlaceOnPhotoButtonProps) {
-  const navigation = useAppNavigation();
   return (
     <Touchable
       aria-label={`${verb} on photo: ${targetName}`}
-      onPress={() => navigation.push('PhotoEditor', editorParams)}
-      className="ml-1 mr-2 min-h-11 justify-center rounded-control bg-tint px-2.5 py-1">
+      onPress={onPress}
+      className="my-1 ml-1 mr-2 min-h-11 justify-center rounded-control bg-tint px-2.5 py-1">
       <AppText className="text-center text-caption font-semibold text-accent">{`${verb} on\nphoto`}</AppText>
     </Touchable>
   );

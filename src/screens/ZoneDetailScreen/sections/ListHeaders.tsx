@@ -5,7 +5,7 @@ import {useAppNavigation} from '@/navigation/useAppNavigation';
 
 export function ChildZonesHeader({overview}: {overview: ZoneOverview}) {
   const navigation = useAppNavigation();
-  const {zone, breadcrumb, childZones} = overview;
+  const {zone, breadcrumb, childZones, objects} = overview;
   const refusal = findChildZoneRefusal(breadcrumb.zones);
   if (refusal) {
     return <SectionHeader title="Child zones" hint={refusal} />;
@@ -14,7 +14,7 @@ export function ChildZonesHeader({overview}: {overview: ZoneOverview}) {
     <SectionHeader
       title="Child zones"
       hint={
-        childZones.length === 0
+        childZones.length === 0 && objects.length === 0
           ? 'Panels and cabinets inside this zone.'
           : undefined
       }

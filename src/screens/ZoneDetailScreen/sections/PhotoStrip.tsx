@@ -6,7 +6,7 @@ import type {MarkedPhoto} from '@/database/zoneOverview';
 
 import {AddPhotoTile} from '../components/AddPhotoTile';
 import {PHOTO_CARD_HEIGHT, PhotoCard} from '../components/PhotoCard';
-import {usePhotoMenu} from '../usePhotoMenu';
+import {usePhotoMenu} from '../hooks/usePhotoMenu';
 
 interface PhotoStripProps {
   photos: MarkedPhoto[];
@@ -65,11 +65,13 @@ export function PhotoStrip({
           />
         )}
         ListFooterComponent={
-          <AddPhotoTile
-            label="Add another angle"
-            className="w-36 grow"
-            onPress={onAddPhoto}
-          />
+          <View style={{height: PHOTO_CARD_HEIGHT}}>
+            <AddPhotoTile
+              label="Add another angle"
+              className="w-39 grow"
+              onPress={onAddPhoto}
+            />
+          </View>
         }
       />
     </View>

@@ -5,7 +5,7 @@ import {ListRow} from '@/components/ListRow';
 import {SectionHeader} from '@/components/SectionHeader';
 import {OpenArRow} from '@/modals/ar/OpenArRow';
 
-import {usePrintActions} from '../usePrintActions';
+import {usePrintActions} from '../hooks/usePrintActions';
 
 export function ToolsSection({zoneId}: {zoneId: string}) {
   const printActions = usePrintActions(zoneId);

@@ -1,16 +1,16 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {useMemo, useRef} from 'react';
 
-import {ObjectRow} from '@/components/ObjectRow';
 import {ZoneRow} from '@/components/zones/ZoneRow';
 import type {
   ListedObject,
   ZoneOverview,
   ZoneWithCover,
 } from '@/database/zoneOverview';
-import {useAppNavigation} from '@/navigation/useAppNavigation';
+import {usePlaceOnPhoto} from '@/modals/zones/usePlaceOnPhoto';
 
 import {PlaceOnPhotoButton} from '../components/PlaceOnPhotoButton';
+import {ZoneObjectRow} from '../components/ZoneObjectRow';
 import {ChildZonesHeader, ObjectsHeader} from './ListHeaders';
 import {PhotoStrip} from './PhotoStrip';
 import {ToolsSection} from './ToolsSection';
@@ -38,46 +38,27 @@ function listContentItems({childZones, objects}: ZoneOverview): ContentItem[] {
 
 interface ZoneContentListProps {
   overview: ZoneOverview;
-  onAddPhoto(): unknown;
+  onAddPhoto(): Promise<void>;
 }
 
 export function ZoneContentList({overview, onAddPhoto}: ZoneContentListProps) {
-  const navigation = useAppNavigation();
+  const placeOnPhoto = usePlaceOnPhoto(overview.zone.id, onAddPhoto);
   const list = useRef<FlashListRef<ContentItem>>(null);
   const items = useMemo(() => listContentItems(overview), [overview]);
   const {photos} = overview;
-  const [firstPhoto] = photos;
   const markedZoneIds = new Set(
     photos.flatMap(photo => photo.regions).map(region => region.childZoneId),
   );
 
   function renderChildZone(zone: ZoneWithCover) {
-    const markButton = firstPhoto && !markedZoneIds.has(zone.id) && (
+    const markButton = !markedZoneIds.has(zone.id) && (
       <PlaceOnPhotoButton
         verb="Mark"
         targetName={zone.name}
-        editorParams={{photoId: firstPhoto.id, zoneIdToMark: zone.id}}
+        onPress={() => placeOnPhoto({zoneIdToMark: zone.id})}
       />
     );
     return <ZoneRow zone={zone} accessory={markButton} />;
-  }
-
-  function renderObject(object: ListedObject) {
-    const pinButton = firstPhoto && object.pinCount === 0 && (
-      <PlaceOnPhotoButton
-        verb="Pin"
-        targetName={object.name}
-        editorParams={{photoId: firstPhoto.id, objectIdToPin: object.id}}
-      />
-    );
-    return (
-      <ObjectRow
-        object={object}
-        accessory={pinButton}
-        testID="zone-object-row"
-        onPress={() => navigation.push('ObjectDetail', {objectId: object.id})}
-      />
-    );
   }
 
   function renderItem({item}: {item: ContentItem}) {
@@ -87,7 +68,12 @@ export function ZoneContentList({overview, onAddPhoto}: ZoneContentListProps) {
       case 'objectsHeader':
         return <ObjectsHeader overview={overview} />;
       case 'object':
-        return renderObject(item.object);
+        return (
+          <ZoneObjectRow
+            object={item.object}
+            onPin={() => placeOnPhoto({objectIdToPin: item.object.id})}
+          />
+        );
     }
   }
 

@@ -1,5 +1,6 @@
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import {useController} from 'react-hook-form';
+import {View} from 'react-native';
 
 import {AppText} from '@/components/AppText';
 import {Field} from '@/components/form/Field';
@@ -40,17 +41,27 @@ export function ParentZoneField({homeId}: {homeId: string}) {
   if (homeZones.length === 0) {
     return null;
   }
-  const parentText =
-    formatBreadcrumb(listZonePath(homeZones, field.value)) || TOP_LEVEL_LABEL;
+  const parentPath = listZonePath(homeZones, field.value);
+  const parentName = parentPath.at(-1)?.name ?? TOP_LEVEL_LABEL;
   return (
     <Field
       label="Parent zone"
       hint="Optional: the room or panel that this zone is inside.">
       <Touchable
-        aria-label={`Parent zone: ${parentText}`}
+        aria-label={`Parent zone: ${parentName}`}
         onPress={pickParent}
         className="min-h-12 flex-row items-center gap-2 rounded-control border border-outline px-3 py-2">
-        <AppText className="flex-1">{parentText}</AppText>
+        <View className="flex-1">
+          <AppText>{parentName}</AppText>
+          {parentPath.length > 1 && (
+            <AppText
+              numberOfLines={1}
+              ellipsizeMode="head"
+              className="text-caption text-muted">
+              {formatBreadcrumb(parentPath.slice(0, -1))}
+            </AppText>
+          )}
+        </View>
         <Icon icon={ChevronsUpDown} color="muted" size={18} />
       </Touchable>
     </Field>

@@ -1,7 +1,7 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 
 import type {ZoneOverview} from '@/database/zoneOverview';
 import {useActionMenu} from '@/modals/useActionMenu';
@@ -38,7 +38,7 @@ export function useZoneMenu(zoneId: string) {
       ...printActions,
       {
         label: 'Delete zone',
-        icon: Trash2,
+        icon: Trash,
         isDestructive: true,
         onSelect: () => deleteZone(zone),
       },
