@@ -13,18 +13,20 @@ interface FieldProps {
   children: ReactNode;
 }
 
-/** A labelled control with its error, or else its hint, directly below. */
+/** A labelled control. Its error is beside the label, where the keyboard and footer cannot hide it. */
 export function Field({label, hint, error, className, children}: FieldProps) {
   useAnnouncement(error && `${label}: ${error}`);
   return (
     <View className={mergeClassNames('gap-1.5', className)}>
-      <AppText className="text-detail font-semibold">{label}</AppText>
+      <View className="flex-row flex-wrap justify-between gap-x-3">
+        <AppText className="shrink text-detail font-semibold">{label}</AppText>
+        {error ? (
+          <AppText role="alert" className="shrink text-detail text-danger">
+            {error}
+          </AppText>
+        ) : null}
+      </View>
       {children}
-      {error ? (
-        <AppText role="alert" className="text-detail text-danger">
-          {error}
-        </AppText>
-      ) : null}
       {!error && hint ? (
         <AppText className="text-caption text-muted">{hint}</AppText>
       ) : null}
