@@ -1,3 +1,5 @@
+import {readFileSync} from 'node:fs';
+
 import {
   createBackupEntries,
   createManifest,
@@ -138,4 +140,19 @@ test('two rows that name one file each get a copy', async () => {
     'media/a.jpg',
     'media/a.jpg',
   ]);
+});
+
+test('the example in docs/package-format.md imports', async () => {
+  const page = readFileSync(
+    `${__dirname}/../../docs/package-format.md`,
+    'utf8',
+  );
+  const [, manifestText] = /```json(.*?)```/s.exec(page);
+  const phone = await importOnNewPhone(
+    createZip([
+      ['manifest.json', manifestText],
+      ['media/panel.jpg', 'photo'],
+    ]),
+  );
+  expect((await readState(phone)).pins).toMatchObject([{x: 0.4, y: 0.6}]);
 });
