@@ -133,6 +133,14 @@ test.each([
   },
 );
 
+test('a photo without an extension gets one', async () => {
+  const photos = await importPhotos(['media/1', 'media/2.png']);
+  expect(photos.map(({filePath}) => filePath.slice(-4))).toEqual([
+    '.jpg',
+    '.png',
+  ]);
+});
+
 test('two rows that name one file each get a copy', async () => {
   const [first, second] = await importPhotos(['media/a.jpg', 'media/a.jpg']);
   expect(first.filePath).not.toBe(second.filePath);

@@ -7,7 +7,6 @@ import {
   resolveMediaPath,
 } from '@/features/storage/mediaFiles';
 import {runInTemporaryDirectory} from '@/features/storage/temporaryFiles';
-import {getFileExtension} from '@/models/fileName';
 import {createDistinctName} from '@/models/handoff/homeIdentity';
 import {sumByteCounts} from '@/models/handoff/limits';
 import {assignMediaPaths} from '@/models/handoff/recordMedia';
@@ -37,7 +36,7 @@ function createHomeCopy(
   const name = createDistinctName(source.record.home.name, otherHomes);
   const {record, transfers} = assignMediaPaths(
     replaceIds({...source.record, home: {...source.record.home, name, origin}}),
-    sourcePath => createMediaPath(getFileExtension(sourcePath)),
+    createMediaPath,
   );
   const media = transfers.map(({sourcePath, targetPath}) => ({
     entry: source.getMediaEntry(sourcePath),

@@ -5,7 +5,6 @@ import {
   resolveMediaPath,
 } from '@/features/storage/mediaFiles';
 import {UserFacingError} from '@/models/errors';
-import {getFileExtension} from '@/models/fileName';
 import {checkLimit} from '@/models/handoff/limits';
 import {MANIFEST_FILE_NAME, serializeManifest} from '@/models/handoff/manifest';
 import {assignMediaPaths} from '@/models/handoff/recordMedia';
@@ -68,10 +67,8 @@ export async function stageHome(
   );
   const {record, transfers} = assignMediaPaths(
     {...snapshot.record, documents},
-    path =>
-      createMediaPath(
-        geotaggedMedia.has(path) ? '.jpg' : getFileExtension(path),
-      ),
+    (extension, path) =>
+      createMediaPath(geotaggedMedia.has(path) ? '.jpg' : extension),
   );
 
   await files.makeDirectory(

@@ -50,6 +50,10 @@ test('an absent optional field reads as null', () => {
 });
 
 test.each([
+  [
+    'an instant with a compact offset',
+    editRow('photos', {takenAt: '2027-01-07 12:00:00+0200'}),
+  ],
   ['an unknown key', {generator: 'Another tool'}],
   ['an unknown field', editRow('objects', {colour: 'red'})],
   ['a notifyId of any type', editRow('tasks', {notifyId: 17})],

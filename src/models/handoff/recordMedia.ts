@@ -1,6 +1,14 @@
+import {getFileExtension} from '../fileName';
 import type {HomeRecord} from '../homeRecord';
 import {quoteText} from './DamagedPackageError';
 import {removeDanglingRows} from './references';
+
+/** For a file without an extension, which iOS would not display. */
+const DEFAULT_EXTENSIONS = new Map([
+  ['application/pdf', '.pdf'],
+  ['image/jpeg', '.jpg'],
+  ['image/png', '.png'],
+]);
 
 /** One row's use of a file. */
 export interface MediaReference {
@@ -43,24 +51,28 @@ export function listMediaReferences(record: HomeRecord): MediaReference[] {
 /** Gives every row that names a file a path of its own, and lists the files to put there. */
 export function assignMediaPaths(
   source: HomeRecord,
-  createPath: (sourcePath: string) => string,
+  createPath: (extension: string, sourcePath: string) => string,
 ): {record: HomeRecord; transfers: MediaTransfer[]} {
   const transfers: MediaTransfer[] = [];
 
-  function assignPath(sourcePath: string): string {
-    const targetPath = createPath(sourcePath);
+  function assignPath(sourcePath: string, mime = ''): string {
+    const extension =
+      getFileExtension(sourcePath) || (DEFAULT_EXTENSIONS.get(mime) ?? '');
+    const targetPath = createPath(extension, sourcePath);
     transfers.push({sourcePath, targetPath});
     return targetPath;
   }
 
-  const assignFilePath = <Row extends {filePath: string}>(row: Row) => ({
-    ...row,
-    filePath: assignPath(row.filePath),
-  });
   const record = {
     ...source,
-    photos: source.photos.map(assignFilePath),
-    documents: source.documents.map(assignFilePath),
+    photos: source.photos.map(photo => ({
+      ...photo,
+      filePath: assignPath(photo.filePath, 'image/jpeg'),
+    })),
+    documents: source.documents.map(document => ({
+      ...document,
+      filePath: assignPath(document.filePath, document.mime),
+    })),
     zones: source.zones.map(zone => ({
       ...zone,
       arMapFile: zone.arMapFile === null ? null : assignPath(zone.arMapFile),

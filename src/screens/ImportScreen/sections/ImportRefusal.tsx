@@ -26,7 +26,7 @@ export function ImportRefusal({file, error, onRetry}: ImportRefusalProps) {
   useAnnouncement(`${title} ${reason}`);
   const advice = [
     'Your homes have not changed.',
-    isDamaged && 'Ask the sender for a new copy.',
+    isDamaged && 'If the file is damaged, ask the sender for another.',
     file.isIncoming && 'Save this one in case it is the only copy.',
   ];
   return (
