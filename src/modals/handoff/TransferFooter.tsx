@@ -7,7 +7,7 @@ import {describeFailure} from '@/models/errors';
 
 import type {Transfer} from './useTransfer';
 
-interface TransferFooterProps extends ButtonProps {
+export interface TransferFooterProps extends ButtonProps {
   transfer: Transfer;
   progressLabel: string;
 }

@@ -12,7 +12,6 @@ import {discardTemporaryPath} from '@/features/storage/temporaryFiles';
 import {useCommitWrite} from '@/hooks/useCommitWrite';
 import {useServices} from '@/hooks/useServices';
 import {useToast} from '@/hooks/useToast';
-import {TransferFooter} from '@/modals/handoff/TransferFooter';
 import {formatCalendarDay, getCalendarDay} from '@/models/calendarDay';
 import {createDistinctName} from '@/models/handoff/homeIdentity';
 import {formatByteCount} from '@/models/handoff/limits';
@@ -20,7 +19,7 @@ import {useAppNavigation} from '@/navigation/useAppNavigation';
 import {useOpenLocation} from '@/navigation/useOpenLocation';
 import type {ProgressOptions} from '@/ports/archive';
 
-import {SaveToFilesButton} from '../components/SaveToFilesButton';
+import {ImportFooter} from '../components/ImportFooter';
 import type {ImportSectionProps} from './ImportSectionProps';
 
 export function PackagePreview({
@@ -56,22 +55,13 @@ export function PackagePreview({
       title="Import handoff"
       exitButton="close"
       footer={
-        <>
-          <TransferFooter
-            transfer={transfer}
-            label="Import"
-            progressLabel="Importing…"
-            onPress={() => transfer.runTransfer(importHome)}
-          />
-          {file.isIncoming && (
-            <SaveToFilesButton
-              path={file.path}
-              variant="plain"
-              isCompact
-              disabled={transfer.isRunning}
-            />
-          )}
-        </>
+        <ImportFooter
+          file={file}
+          transfer={transfer}
+          label="Import"
+          progressLabel="Importing…"
+          onPress={() => transfer.runTransfer(importHome)}
+        />
       }>
       <View className="gap-4 px-5 pt-2">
         <HomeHeading

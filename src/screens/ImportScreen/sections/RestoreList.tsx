@@ -14,15 +14,14 @@ import {discardTemporaryPath} from '@/features/storage/temporaryFiles';
 import {useCommitWrite} from '@/hooks/useCommitWrite';
 import {useServices} from '@/hooks/useServices';
 import {useToast} from '@/hooks/useToast';
-import {TransferFooter} from '@/modals/handoff/TransferFooter';
 import {formatCalendarDay, getCalendarDay} from '@/models/calendarDay';
 import {formatCount} from '@/models/displayText';
 import {findPresentHomes} from '@/models/handoff/homeIdentity';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
 import type {ProgressOptions} from '@/ports/archive';
 
+import {ImportFooter} from '../components/ImportFooter';
 import {RestoreRow} from '../components/RestoreRow';
-import {SaveToFilesButton} from '../components/SaveToFilesButton';
 import {useApplyBackupSettings} from '../useApplyBackupSettings';
 import type {ImportSectionProps} from './ImportSectionProps';
 
@@ -78,23 +77,14 @@ export function RestoreList({
       exitButton="close"
       isScrollable={false}
       footer={
-        <>
-          <TransferFooter
-            transfer={transfer}
-            label="Restore"
-            progressLabel="Restoring…"
-            disabled={selectedHomes.length === 0}
-            onPress={() => transfer.runTransfer(restoreSelectedHomes)}
-          />
-          {file.isIncoming && (
-            <SaveToFilesButton
-              path={file.path}
-              variant="plain"
-              isCompact
-              disabled={transfer.isRunning}
-            />
-          )}
-        </>
+        <ImportFooter
+          file={file}
+          transfer={transfer}
+          label="Restore"
+          progressLabel="Restoring…"
+          disabled={selectedHomes.length === 0}
+          onPress={() => transfer.runTransfer(restoreSelectedHomes)}
+        />
       }>
       <FlashList
         data={homes}
