@@ -14,7 +14,10 @@ const FAILURE_NOTICES: Record<
   CheckoutFailure,
   ComponentProps<typeof Notice>
 > = {
-  cancelled: {message: 'Cancelled. You have not been charged.'},
+  cancelled: {
+    tone: 'warning',
+    message: 'Cancelled. You have not been charged.',
+  },
   nothing_to_restore: {
     tone: 'warning',
     message: 'Nothing to restore. This Apple Account has no active Pro plan.',

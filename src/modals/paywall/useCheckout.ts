@@ -30,8 +30,8 @@ export function useCheckout(billing: Billing) {
     typeof data === 'string' && !isFetching ? data : undefined;
 
   function saveResponse(response: CheckoutResponse) {
-    if (response === 'nothing_to_restore') {
-      return response;
+    if (response === 'nothing_to_restore' || !response.isPro) {
+      return 'nothing_to_restore' as const;
     }
     setEntitlement(response);
     showToast('Hearthpin Pro is active.');
