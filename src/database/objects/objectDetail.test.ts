@@ -57,7 +57,7 @@ test('picks the first pinned photo of the own zone', async () => {
     home.addPhoto(home.zone, {sortIndex: 1}),
   ];
   photos.forEach(photo => home.addPin(photo, home.boiler));
-  expect((await readBoilerDetail(home)).pinnedPhoto.id).toBe(photos[2].id);
+  expect((await readBoilerDetail(home)).pinnedPhoto.photo).toEqual(photos[2]);
 });
 
 test('runs no statement for each record', async () => {

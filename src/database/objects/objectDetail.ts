@@ -12,13 +12,16 @@ import type {
   Task,
 } from '@/models/rows';
 
+import {listPins} from '../objectPath';
 import {findRow} from '../rowQueries';
 import type {Database} from '../schema';
 import {findBreadcrumb} from '../zoneContents';
 import {type ConnectedObject, listConnections} from './connections';
 
-/** A photo, with the position of one pin on it. */
-export type PinnedPhoto = Photo & Pick<Pin, 'x' | 'y'>;
+export interface PinnedPhoto {
+  photo: Photo;
+  pin: Pin;
+}
 
 export interface ObjectDetail {
   object: HomeObject;
@@ -32,18 +35,9 @@ export interface ObjectDetail {
 }
 
 async function findFirstPinnedPhoto(db: Database, object: HomeObject) {
-  const pinnedPhoto = await db
-    .selectFrom('pins')
-    .innerJoin('photos', 'photos.id', 'pins.photoId')
-    .selectAll('photos')
-    .select(['pins.x', 'pins.y'])
-    .where('pins.objectId', '=', object.id)
-    // An imported pin may be on a photo of another zone.
-    .orderBy(builder => builder('photos.zoneId', '=', object.zoneId), 'desc')
-    .orderBy('photos.sortIndex')
-    .orderBy('photos.id')
-    .executeTakeFirst();
-  return pinnedPhoto ?? null;
+  const [pin] = await listPins(db, object);
+  const photo = pin && (await findRow(db, 'photos', pin.photoId));
+  return photo ? {photo, pin} : null;
 }
 
 export async function listReadings(db: Database, objectId: string) {

@@ -9,10 +9,9 @@ import {getPreviewBounds} from '@/models/pinPreview';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
 
 /** The part of the photo around the object's pin. A press opens the photo and moves nothing. */
-export function PinPreview({pinnedPhoto}: {pinnedPhoto: PinnedPhoto}) {
+export function PinPreview({photo, pin}: PinnedPhoto) {
   const navigation = useAppNavigation();
   const {size, onLayout} = useLayoutSize();
-  const {x, y, ...photo} = pinnedPhoto;
   return (
     <Touchable
       aria-label="Open pinned photo"
@@ -20,13 +19,11 @@ export function PinPreview({pinnedPhoto}: {pinnedPhoto: PinnedPhoto}) {
       onPress={() => navigation.push('PhotoEditor', {photoId: photo.id})}
       className="h-36 overflow-hidden rounded-card bg-stage">
       {size && (
-        <View
-          className="absolute"
-          style={getPreviewBounds(photo, {x, y}, size)}>
+        <View className="absolute" style={getPreviewBounds(photo, pin, size)}>
           <PhotoImage filePath={photo.filePath} />
           <View
             className="absolute -ml-6 -mt-6 h-12 w-12 items-center justify-center"
-            style={{left: `${x * 100}%`, top: `${y * 100}%`}}>
+            style={{left: `${pin.x * 100}%`, top: `${pin.y * 100}%`}}>
             <PinDot isActive />
           </View>
         </View>

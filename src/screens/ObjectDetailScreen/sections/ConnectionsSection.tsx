@@ -1,4 +1,7 @@
+import {View} from 'react-native';
+
 import {AppText} from '@/components/AppText';
+import {LabelChip} from '@/components/LabelChip';
 import {ObjectRow} from '@/components/ObjectRow';
 import {SectionHeader} from '@/components/SectionHeader';
 import {
@@ -34,7 +37,8 @@ function ConnectionRow({target}: {target: ConnectedObject}) {
   return (
     <ObjectRow
       object={target}
-      subtitle={target.zoneName}
+      // Beside the options button, a trailing label would leave the name too little width.
+      trailing={null}
       onPress={() => navigation.push('ObjectDetail', {objectId: target.id})}
       accessory={
         <RecordMenuButton
@@ -44,6 +48,14 @@ function ConnectionRow({target}: {target: ConnectedObject}) {
           onEdit={editNote}
         />
       }>
+      <View className="flex-row flex-wrap items-center gap-x-2 py-0.5">
+        {target.physicalLabel !== null && (
+          <LabelChip label={target.physicalLabel} />
+        )}
+        <AppText className="max-w-full text-detail text-muted">
+          {target.zoneName}
+        </AppText>
+      </View>
       {target.connectionNote !== null && (
         <AppText className="text-detail">{target.connectionNote}</AppText>
       )}

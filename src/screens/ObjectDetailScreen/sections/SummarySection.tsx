@@ -63,7 +63,7 @@ export function SummarySection({detail}: {detail: ObjectDetail}) {
       <BreadcrumbTrail breadcrumb={breadcrumb} />
       <View className="gap-3 px-5 pb-2">
         <ObjectHeading object={object} />
-        {pinnedPhoto && <PinPreview pinnedPhoto={pinnedPhoto} />}
+        {pinnedPhoto && <PinPreview {...pinnedPhoto} />}
         <LabelledValue label="Purpose" value={object.purpose} />
         <LabelledValue label="Location note" value={object.locationNote} />
       </View>

@@ -66,7 +66,7 @@ export function ReadingSheet({objectId, reading, onClose}: ReadingSheetProps) {
       <TextField
         name="name"
         label="Name"
-        placeholder="What is measured, such as Pressure"
+        placeholder="Such as Pressure"
         autoFocus={!reading}
       />
       <View className="flex-row gap-3">
