@@ -1,4 +1,3 @@
-import {keepPreviousData, useQuery} from '@tanstack/react-query';
 import {useCallback, useState} from 'react';
 
 import {
@@ -7,19 +6,16 @@ import {
   searchRecords,
 } from '@/database/search/searchRecords';
 
-import {useServices} from './useServices';
+import {useDatabaseQuery} from './useDatabaseQuery';
 
 /** `response` stays that of the previous query until the current query is answered. */
 export function useSearch(scope?: ObjectScope) {
-  const {db} = useServices();
   const [request, setRequest] = useState({query: '', limit: SEARCH_PAGE_SIZE});
-  const {data: response} = useQuery({
-    queryKey: ['search', request, scope],
-    queryFn: () => searchRecords(db, {...request, scope}),
-    placeholderData: keepPreviousData,
-    throwOnError: true,
-    meta: {readsDatabase: true},
-  });
+  const response = useDatabaseQuery(
+    ['search', request, scope],
+    db => searchRecords(db, {...request, scope}),
+    {keepsPreviousData: true},
+  );
 
   const loadNextPage = useCallback(() => {
     if (response?.hasMore) {

@@ -1,10 +1,12 @@
 import {AppText} from '@/components/AppText';
+import {IconTile} from '@/components/IconTile';
 import {LabelChip} from '@/components/LabelChip';
-import {ObjectRow} from '@/components/ObjectRow';
+import {OBJECT_KIND_ICONS} from '@/constant/icons';
 import {type ExcerptField, explainMatch} from '@/models/search/explainMatch';
 import {formatLocation, type ObjectResult} from '@/models/search/results';
 
 import {HighlightedText} from './HighlightedText';
+import {type ResultPressProps, ResultRow} from './ResultRow';
 
 const FIELD_NAMES: Record<ExcerptField, string> = {
   model: 'Model',
@@ -12,46 +14,49 @@ const FIELD_NAMES: Record<ExcerptField, string> = {
   locationNote: 'Location',
 };
 
-interface ObjectResultRowProps {
+interface ObjectResultRowProps extends ResultPressProps {
   result: ObjectResult;
   foldedQuery?: string;
-  testID?: string;
-  onPress(): unknown;
 }
 
 export function ObjectResultRow({
   result: {object, locationNames},
   foldedQuery = '',
-  ...rowProps
+  ...pressProps
 }: ObjectResultRowProps) {
+  const {name, physicalLabel, kind, emergency} = object;
   const match = explainMatch(object, foldedQuery);
   const zoneName = locationNames.at(-1) ?? '';
   return (
-    <ObjectRow
-      object={object}
-      title={
-        <HighlightedText text={object.name} foldedWords={match.nameWords} />
+    <ResultRow
+      icon={
+        <IconTile
+          icon={OBJECT_KIND_ICONS[kind]}
+          color={emergency ? 'danger' : 'ink'}
+        />
       }
-      trailing={
-        object.physicalLabel !== null && (
+      title={<HighlightedText text={name} foldedWords={match.nameWords} />}
+      chip={
+        physicalLabel !== null && (
           <LabelChip
-            label={object.physicalLabel}
+            label={physicalLabel}
             isHighlighted={match.isLabelMatched}
           />
         )
       }
-      hasChevron={false}
-      {...rowProps}>
-      {match.excerpts.map(({field, text, words}) => (
-        <AppText key={field} numberOfLines={2} className="text-detail">
+      excerpts={match.excerpts.map(({field, text, words}) => (
+        <AppText key={field} className="text-detail">
           {FIELD_NAMES[field]}:{' '}
           <HighlightedText text={text} foldedWords={words} />
         </AppText>
       ))}
-      <AppText className="text-detail text-muted">
-        {formatLocation(locationNames).slice(0, -zoneName.length)}
-        <HighlightedText text={zoneName} foldedWords={match.zoneWords} />
-      </AppText>
-    </ObjectRow>
+      location={
+        <>
+          {formatLocation(locationNames).slice(0, -zoneName.length)}
+          <HighlightedText text={zoneName} foldedWords={match.zoneWords} />
+        </>
+      }
+      {...pressProps}
+    />
   );
 }

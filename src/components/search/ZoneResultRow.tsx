@@ -1,37 +1,32 @@
-import {AppText} from '@/components/AppText';
 import {IconTile} from '@/components/IconTile';
-import {ListRow} from '@/components/ListRow';
 import {ZONE_TYPE_ICONS} from '@/constant/icons';
 import {formatLocation, type ZoneResult} from '@/models/search/results';
 import {listWords} from '@/models/search/searchText';
 
 import {HighlightedText} from './HighlightedText';
+import {type ResultPressProps, ResultRow} from './ResultRow';
 
-interface ZoneResultRowProps {
+interface ZoneResultRowProps extends ResultPressProps {
   result: ZoneResult;
   foldedQuery: string;
-  testID?: string;
-  onPress(): unknown;
 }
 
 export function ZoneResultRow({
   result: {zone, locationNames},
   foldedQuery,
-  ...rowProps
+  ...pressProps
 }: ZoneResultRowProps) {
   return (
-    <ListRow
+    <ResultRow
+      icon={<IconTile icon={ZONE_TYPE_ICONS[zone.type]} color="accent" />}
       title={
         <HighlightedText
           text={zone.name}
           foldedWords={listWords(foldedQuery)}
         />
       }
-      leading={<IconTile icon={ZONE_TYPE_ICONS[zone.type]} color="accent" />}
-      {...rowProps}>
-      <AppText className="text-detail text-muted">
-        {formatLocation(locationNames)}
-      </AppText>
-    </ListRow>
+      location={formatLocation(locationNames)}
+      {...pressProps}
+    />
   );
 }

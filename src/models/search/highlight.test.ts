@@ -44,10 +44,10 @@ test('the spans always join to the original text', () => {
   );
 });
 
-test('an excerpt starts at a word shortly before the match', () => {
+test('an excerpt keeps whole words on each side of the match', () => {
   const purpose =
-    'Counter sockets, dishwasher, microwave oven and\nthe fridge door';
+    'Counter sockets, dishwasher, microwave oven and\nthe fridge in the scullery behind the pantry door';
   expect(createExcerpt(purpose, ['fridge'])).toBe(
-    '…microwave oven and the fridge door',
+    '…microwave oven and the fridge in the scullery behind the…',
   );
 });

@@ -7,7 +7,8 @@ export interface TextSpan {
   isMatch: boolean;
 }
 
-const EXCERPT_LEAD_LENGTH = 24;
+/** Characters kept on each side of the match in an excerpt. */
+const EXCERPT_CONTEXT_LENGTH = 32;
 
 function listOccurrences(text: string, substring: string): number[] {
   const indexes = [];
@@ -60,18 +61,29 @@ export function splitMatches(
   return spans;
 }
 
-/** Returns `text` on one line, starting at most a few words before its first match. */
+function keepLastWords(text: string): string {
+  const suffix = splitCharacters(text).slice(-EXCERPT_CONTEXT_LENGTH).join('');
+  return suffix === text ? text : `…${suffix.replace(/^\S* /, '')}`;
+}
+
+function keepFirstWords(text: string): string {
+  const prefix = splitCharacters(text)
+    .slice(0, EXCERPT_CONTEXT_LENGTH)
+    .join('');
+  return prefix === text ? text : `${prefix.replace(/ \S*$/, '')}…`;
+}
+
+/** Returns the first match in `text` with a few words on each side, on one line. */
 export function createExcerpt(
   text: string,
   foldedWords: readonly string[],
 ): string {
-  const line = text.replace(/\s+/g, ' ');
-  const [firstSpan] = splitMatches(line, foldedWords);
-  const lead = firstSpan?.isMatch === false ? firstSpan.text : '';
-  const leadCharacters = splitCharacters(lead);
-  if (leadCharacters.length <= EXCERPT_LEAD_LENGTH) {
-    return line;
-  }
-  const shortLead = leadCharacters.slice(-EXCERPT_LEAD_LENGTH).join('');
-  return `…${shortLead.replace(/^\S* /, '')}${line.slice(lead.length)}`;
+  const spans = splitMatches(text.replace(/\s+/g, ' '), foldedWords);
+  const matchIndex = spans.findIndex(span => span.isMatch);
+  const texts = spans.map(span => span.text);
+  return [
+    keepLastWords(texts.slice(0, matchIndex).join('')),
+    texts[matchIndex],
+    keepFirstWords(texts.slice(matchIndex + 1).join('')),
+  ].join('');
 }

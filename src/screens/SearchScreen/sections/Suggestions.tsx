@@ -23,6 +23,7 @@ export const Suggestions = memo(function Suggestions({
   const suggestions = useDatabaseQuery(
     ['searchSuggestions', recentFindIds],
     db => readSearchSuggestions(db, recentFindIds),
+    {keepsPreviousData: true},
   );
   if (!suggestions) {
     return null;
