@@ -7,6 +7,7 @@ import {
   openDirectory,
   readFile,
   removePath,
+  renameFile,
   writeFile,
 } from './opfs';
 
@@ -21,11 +22,10 @@ async function getFileSize(path: string): Promise<number | null> {
   }
 }
 
-async function copyFile(sourcePath: string, targetPath: string) {
+async function requireUnusedPath(targetPath: string) {
   if ((await getFileSize(targetPath)) !== null) {
     throw new Error(`EEXIST: ${targetPath}`);
   }
-  await writeFile(targetPath, await readFile(sourcePath));
 }
 
 export const files: FileSystem = {
@@ -33,7 +33,10 @@ export const files: FileSystem = {
   temporaryDirectory: '/tmp',
   getFileSize,
   getFileUri,
-  copyFile,
+  async copyFile(sourcePath, targetPath) {
+    await requireUnusedPath(targetPath);
+    await writeFile(targetPath, await readFile(sourcePath));
+  },
   removePath,
   async makeDirectory(path) {
     await openDirectory(path, true);
@@ -45,8 +48,8 @@ export const files: FileSystem = {
     ),
   writeText: (path, text) => writeFile(path, new Blob([text])),
   async moveFile(sourcePath, targetPath) {
-    await copyFile(sourcePath, targetPath);
-    await removePath(sourcePath);
+    await requireUnusedPath(targetPath);
+    await renameFile(sourcePath, targetPath);
   },
   async getFreeBytes() {
     const {quota = 0, usage = 0} = await navigator.storage.estimate();

@@ -58,6 +58,23 @@ export async function writeFile(
   uriByPath.set(path, URL.createObjectURL(await handle.getFile()));
 }
 
+/** TypeScript's DOM types lack `move`. */
+interface MovableFileHandle extends FileSystemFileHandle {
+  move(directory: FileSystemDirectoryHandle, name: string): Promise<void>;
+}
+
+export async function renameFile(
+  sourcePath: string,
+  targetPath: string,
+): Promise<void> {
+  const {directory, name} = splitPath(targetPath);
+  const handle = (await openFile(sourcePath)) as MovableFileHandle;
+  await handle.move(await openDirectory(directory), name);
+  URL.revokeObjectURL(getFileUri(sourcePath));
+  uriByPath.delete(sourcePath);
+  uriByPath.set(targetPath, URL.createObjectURL(await handle.getFile()));
+}
+
 export async function removePath(path: string): Promise<void> {
   const {directory, name} = splitPath(path);
   try {
