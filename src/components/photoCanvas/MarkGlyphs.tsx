@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 
-import {PIN_DIAMETER} from '@/models/photoEditor/labelLayout';
+import {PIN_DIAMETER} from '@/models/photoEditor/marks';
 
 import {mergeClassNames} from '../mergeClassNames';
 

@@ -3,7 +3,7 @@ import {memo} from 'react';
 import {type LayoutChangeEvent, Pressable, View} from 'react-native';
 
 import type {Size} from '@/models/geometry';
-import type {LabelPlacement} from '@/models/photoEditor/labelLayout';
+import type {LabelPlacement} from '@/models/photoEditor/labelCandidates';
 import type {Mark} from '@/models/photoEditor/marks';
 import type {HomeObject} from '@/models/rows';
 
@@ -27,19 +27,26 @@ function PinLabel({object}: {object: HomeObject}) {
 
 /** The canvas resolves the tap, so that a drag or a pinch can start on the name. */
 function RegionLabel({name, onOpen}: {name: string; onOpen?(): void}) {
-  return (
-    <Pressable
-      role="button"
-      aria-label={`Open ${name}`}
-      disabled={!onOpen}
-      onAccessibilityTap={onOpen}
-      className="max-w-44 flex-row items-center gap-0.5 rounded-full border border-chip bg-white px-2.5 py-1 active:opacity-70">
+  const pill = (
+    <View className="max-w-44 flex-row items-center gap-0.5 rounded-full border border-chip bg-white px-2.5 py-1">
       <AppText
         numberOfLines={1}
         className="shrink text-detail font-semibold text-chip">
         {name}
       </AppText>
       {onOpen && <Icon icon={ChevronRight} color="chip" size={14} />}
+    </View>
+  );
+  if (!onOpen) {
+    return pill;
+  }
+  return (
+    <Pressable
+      role="button"
+      aria-label={`Open ${name}`}
+      onAccessibilityTap={onOpen}
+      className="active:opacity-70">
+      {pill}
     </Pressable>
   );
 }

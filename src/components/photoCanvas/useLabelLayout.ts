@@ -2,10 +2,8 @@ import {replaceEqualDeep} from '@tanstack/react-query';
 import {useCallback, useMemo, useRef, useState} from 'react';
 
 import type {Size} from '@/models/geometry';
-import {
-  type LabelPlacement,
-  layOutLabels,
-} from '@/models/photoEditor/labelLayout';
+import type {LabelPlacement} from '@/models/photoEditor/labelCandidates';
+import {layOutLabels} from '@/models/photoEditor/labelLayout';
 import type {Mark} from '@/models/photoEditor/marks';
 
 import type {PhotoViewport} from './usePhotoViewport';

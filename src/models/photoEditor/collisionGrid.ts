@@ -31,3 +31,5 @@ export function createCollisionGrid() {
     },
   };
 }
+
+export type CollisionGrid = ReturnType<typeof createCollisionGrid>;

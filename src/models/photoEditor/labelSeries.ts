@@ -3,7 +3,7 @@ const MAX_STEP = 2;
 
 const NUMBERED_LABEL = /^(.*?)(\d{1,9})(\D*)$/;
 /** A two-pole breaker, such as `5/7`. */
-const DOUBLE_LABEL = /^(\D*)(\d{1,3})\s*[/+&,]\s*(\d{1,3})$/;
+const DOUBLE_LABEL = /^(\D*)(\d{1,3})\s*[/+&,–-]\s*(\d{1,3})$/;
 /** A lone final letter, as in `Valve A`. */
 const LETTERED_LABEL = /^(|.*[\s\-–.])([A-Ya-y])$/;
 
@@ -13,10 +13,6 @@ interface NumberedLabel {
   suffix: string;
   /** The step between the label's own two numbers, if it has two. */
   innerStep?: number;
-}
-
-function isStep(difference: number): boolean {
-  return difference !== 0 && Math.abs(difference) <= MAX_STEP;
 }
 
 function parseLabel(label: string): NumberedLabel | null {
@@ -31,19 +27,27 @@ function parseLabel(label: string): NumberedLabel | null {
   return digits === undefined ? null : {prefix, digits, suffix};
 }
 
-/** Returns the latest step between consecutive labels, so that 21, 23, 2 keeps counting by two. */
+/** Lists the steps between consecutive labels with `prefix`. The jump in 21, 23, 2 is not one. */
+function listSteps(labels: readonly string[], prefix: string): number[] {
+  const series = labels
+    .flatMap(label => parseLabel(label) ?? [])
+    .filter(label => label.prefix === prefix);
+  return series
+    .map(
+      ({digits, innerStep}, index) =>
+        innerStep ??
+        Number(digits) - Number(series[index - 1]?.digits ?? digits),
+    )
+    .filter(step => step !== 0 && Math.abs(step) <= MAX_STEP);
+}
+
+/** Prefers the latest step that occurred twice running, so that one skipped slot changes nothing. */
 function findStep(labels: readonly string[], prefix: string): number {
-  let step = 1;
-  let previous: NumberedLabel | null = null;
-  for (const current of labels.map(parseLabel)) {
-    if (current?.prefix !== prefix) {
-      continue;
-    }
-    const difference = Number(current.digits) - Number(previous?.digits);
-    step = current.innerStep ?? (isStep(difference) ? difference : step);
-    previous = current;
-  }
-  return step;
+  const steps = listSteps(labels, prefix);
+  const repeatedSteps = steps.filter(
+    (step, index) => step === steps[index - 1],
+  );
+  return repeatedSteps.at(-1) ?? steps.at(-1) ?? 1;
 }
 
 function incrementLetter(letter: string): string {

@@ -30,6 +30,9 @@ export type MarkEdit =
   | {action: 'move'; mark: Mark; newBounds: Rect}
   | {action: 'remove'; mark: Mark};
 
+/** In points, at every zoom. */
+export const PIN_DIAMETER = 18;
+
 /** The id of the shape that is on the photo but has no target yet. */
 export const DRAFT_ID = 'draft';
 

@@ -1,5 +1,5 @@
 import {containsPoint, type Point, type Rect, translateRect} from '../geometry';
-import type {LabelPlacement} from './labelLayout';
+import type {LabelPlacement} from './labelCandidates';
 import {grabShape, TOUCH_RADIUS} from './markDrag';
 import {DRAFT_ID, type Mark, type MarkShape} from './marks';
 import {convertToFraction, convertToStage} from './viewport';

@@ -33,7 +33,7 @@ export function KindButton({onMenuClosed}: {onMenuClosed(): void}) {
       <IconButton
         label={`Kind: ${OBJECT_KIND_NAMES[field.value]}`}
         icon={OBJECT_KIND_ICONS[field.value]}
-        className="h-12.5 w-auto min-w-11 grow rounded-control border border-outline"
+        className="w-auto min-w-11 grow rounded-control border border-outline"
         onPress={chooseKind}
       />
     </Field>

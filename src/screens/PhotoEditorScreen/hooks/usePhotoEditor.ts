@@ -140,7 +140,6 @@ export function usePhotoEditor(request: EditorRequest) {
     series,
     selectMark: setSelectedId,
     selectTool,
-    clearRequest,
     stepPhoto,
     placePin,
     placeRegion,

@@ -3,6 +3,7 @@ import {useEffect} from 'react';
 import {FormProvider, useWatch} from 'react-hook-form';
 import {View} from 'react-native';
 
+import {Field} from '@/components/form/Field';
 import {IconButton} from '@/components/IconButton';
 import {useUnsavedChangesGuard} from '@/modals/forms/useUnsavedChangesGuard';
 import {getDuplicateLabelHint} from '@/models/objects';
@@ -61,19 +62,22 @@ export function PinEntryBar({editor}: {editor: EditorState}) {
             label="Label"
             aria-label="Physical label"
             className="w-[22%]"
+            placeholder="e.g. B1"
             autoCapitalize="characters"
             autoCorrect={false}
             selectTextOnFocus
             onSubmitEditing={submitLabel}
           />
           <KindButton onMenuClosed={() => form.setFocus('name')} />
-          <IconButton
-            label="Save"
-            icon={Check}
-            color="white"
-            className="h-12.5 w-12 self-end rounded-control bg-ember"
-            onPress={series.submitEntry}
-          />
+          <Field label="Save">
+            <IconButton
+              label="Save"
+              icon={Check}
+              color="white"
+              className="w-auto min-w-11 grow rounded-control bg-ember"
+              onPress={series.submitEntry}
+            />
+          </Field>
         </View>
         <EntryStatus
           series={series}

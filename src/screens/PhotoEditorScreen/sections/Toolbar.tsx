@@ -27,7 +27,7 @@ function getInstruction(editor: EditorState): string {
   const hasMarks = marks.some(mark => mark.type === tool);
   if (tool === 'pin') {
     return hasMarks
-      ? 'Tap to add a pin. Drag a pin to move it.'
+      ? 'Tap to add a pin, drag to move one.'
       : 'Tap a breaker, valve or other object to pin it.';
   }
   if (regionRefusal) {
@@ -47,12 +47,12 @@ export function Toolbar({editor, viewport}: ToolbarProps) {
   const photoCount = editor.editedZone.photos.length;
   const hasRequest = Boolean(editor.objectToPin ?? editor.zoneToMark);
   return (
-    <View className="pb-2 pl-5 pr-2">
+    <View className="gap-1 pb-2 pl-5 pr-2 pt-1">
       <View className="min-h-12 flex-row items-center gap-2">
         <AppText
           numberOfLines={3}
           className={mergeClassNames(
-            'flex-1 py-1 text-detail',
+            'flex-1 py-1 text-caption',
             hasRequest ? 'font-semibold text-accent' : 'text-muted',
           )}>
           {getInstruction(editor)}
