@@ -1,5 +1,6 @@
 import {expect, type Page} from '@playwright/test';
 
+import {createHomeBuilder} from '../../../dev/sample/homeBuilder';
 import type {AppDriver} from './AppDriver';
 
 const DRAG_STEP_COUNT = 8;
@@ -123,4 +124,27 @@ export async function markNewArea(app: AppDriver, zoneName, bounds) {
   await app.getField('Name').fill(zoneName);
   await app.pressButton('Create zone');
   await expect(app.getButton(`Open ${zoneName}`)).toBeVisible();
+}
+
+/** Seeds a panel with one photo of the test grid, lets `addRows` extend it, and opens the editor. */
+export async function openPanelEditor(app: AppDriver, addRows = null) {
+  const builder = createHomeBuilder('Flat');
+  const zone = builder.addZone('Panel', null, {type: 'electrical_panel'});
+  const photo = builder.addPhoto(zone);
+  addRows?.({builder, zone, photo});
+  await app.seedHome(builder.record, {zone, photo});
+  return builder.record;
+}
+
+/** Expects the rows of `sql` to match `expectedRows`, numbers to within 0.5% of the photo. */
+export async function expectRowsNear(app: AppDriver, sql, expectedRows) {
+  const matchers = expectedRows.map(row =>
+    Object.fromEntries(
+      Object.entries(row).map(([column, value]) => [
+        column,
+        typeof value === 'number' ? expect.closeTo(value, 2) : value,
+      ]),
+    ),
+  );
+  await expect.poll(() => app.executeSql(sql)).toEqual(matchers);
 }
