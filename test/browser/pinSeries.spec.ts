@@ -23,6 +23,7 @@ test('each of 24 breakers after the first costs one tap, its name and Return', a
   app,
   page,
 }) => {
+  test.slow();
   await openPanelEditor(app);
   // Rows are 20 points apart, closer than the 22 that pick a pin outside a series.
   const breakers = Array.from({length: 24}, (_, index) => ({

@@ -1,13 +1,23 @@
 import {expect, type Page} from '@playwright/test';
 
+import type {HomeRecord} from '@/models/homeRecord';
+
 import {createHomeBuilder} from '../../../dev/sample/homeBuilder';
-import {AppDriver} from './AppDriver';
-import {getCanvasPart, getPhotoBox, startPhotoDrag} from './editorSteps';
+import {getCanvasPart, getPhotoBox, startPhotoDrag} from './photoGestures';
 
 const COLUMN_COUNT = 10;
+const FIRST_PIN = {x: 0.14, y: 0.15};
+
+/** The fields of React's internal tree node that the recorder reads. */
+interface Fiber {
+  child: Fiber | null;
+  sibling: Fiber | null;
+  stateNode: unknown;
+  memoizedProps: {'aria-label': string};
+}
 
 /** Builds a home with one panel whose photo has `pinCount` pins, at most 200, in a grid. */
-export function createPinnedPanel(pinCount) {
+export function createPinnedPanel(pinCount: number) {
   const builder = createHomeBuilder('Workshop');
   const zone = builder.addZone('Panel', null, {type: 'electrical_panel'});
   const photo = builder.addPhoto(zone);
@@ -16,8 +26,8 @@ export function createPinnedPanel(pinCount) {
       physicalLabel: `B${index + 1}`,
     });
     builder.addPin(photo, object, {
-      x: 0.14 + (index % COLUMN_COUNT) * 0.08,
-      y: 0.15 + Math.floor(index / COLUMN_COUNT) * 0.04,
+      x: FIRST_PIN.x + (index % COLUMN_COUNT) * 0.08,
+      y: FIRST_PIN.y + Math.floor(index / COLUMN_COUNT) * 0.04,
     });
   }
   return {record: builder.record, zone, photo};
@@ -29,8 +39,8 @@ export function createPinnedPanel(pinCount) {
  */
 function installRenderRecorder() {
   const propsByElement = new WeakMap();
-  const renderedPinNames = [];
-  function visitFibers(firstFiber) {
+  const renderedPinNames: string[] = [];
+  function visitFibers(firstFiber: Fiber | null) {
     for (let fiber = firstFiber; fiber; fiber = fiber.sibling) {
       const {stateNode: element, memoizedProps: props} = fiber;
       const isPin =
@@ -48,7 +58,8 @@ function installRenderRecorder() {
     __REACT_DEVTOOLS_GLOBAL_HOOK__: {
       supportsFiber: true,
       inject: () => 1,
-      onCommitFiberRoot: (_, root) => visitFibers(root.current),
+      onCommitFiberRoot: (_: number, root: {current: Fiber}) =>
+        visitFibers(root.current),
     },
   });
 }
@@ -59,15 +70,17 @@ export async function recordPinRenders(page: Page) {
 }
 
 /** In the open editor, drags the first pin of `createPinnedPanel`, and counts renders and row writes. */
-export async function measureDragCost(page: Page, record) {
-  const app = new AppDriver(page);
+export async function measureDragCost(page: Page, record: HomeRecord) {
+  const undoButton = page.getByRole('button', {name: 'Undo'});
+  const executeSql = (sql: string) =>
+    page.evaluate(statement => window.hearthpinDev.executeSql(statement), sql);
   const takeRenderedNames = () =>
     page.evaluate<string[]>('renderedPinNames.splice(0)');
   const countWrites = async () =>
-    (await app.executeSql('SELECT id FROM pinWrites')).length;
-  await app.executeSql('CREATE TEMP TABLE pinWrites (id TEXT)');
+    (await executeSql('SELECT id FROM pinWrites')).length;
+  await executeSql('CREATE TEMP TABLE pinWrites (id TEXT)');
   for (const event of ['INSERT', 'UPDATE']) {
-    await app.executeSql(
+    await executeSql(
       `CREATE TEMP TRIGGER pins_${event} AFTER ${event} ON pins
        BEGIN INSERT INTO pinWrites VALUES (NEW.id); END`,
     );
@@ -76,14 +89,14 @@ export async function measureDragCost(page: Page, record) {
   // Proves that the recorder sees pins render.
   expect(new Set(await takeRenderedNames()).size).toBe(record.pins.length);
 
-  await startPhotoDrag(page, record.pins[0], {x: 0.6, y: 0.05});
+  await startPhotoDrag(page, FIRST_PIN, {x: 0.6, y: 0.05});
   await getPhotoBox(page);
   const writeCountBeforeRelease = await countWrites();
   await page.mouse.up();
   await expect.poll(countWrites, {timeout: 60_000}).toBeGreaterThan(0);
   // Undo is queued behind the drop, so once it ends no write or render of the drop is pending.
-  await app.pressButton('Undo');
-  await expect(app.getButton('Undo')).toBeDisabled({timeout: 60_000});
+  await undoButton.click();
+  await expect(undoButton).toBeDisabled({timeout: 60_000});
   const undoWriteCount = 1;
   const writeCount = (await countWrites()) - undoWriteCount;
   const otherNames = (await takeRenderedNames()).filter(
