@@ -57,3 +57,14 @@ export async function addLibraryPhotos(app, files) {
   await app.pressButton('Add photo');
   await app.chooseFiles('Choose from library', files);
 }
+
+/** Starts on the photo source sheet. */
+export async function takePhoto(app) {
+  await app.pressButton('Take photo');
+  await app.pressButton('Shutter');
+  await app.pressButton('Use photo');
+}
+
+export async function expectBreadcrumb(app, names) {
+  await expect(getBreadcrumb(app)).toHaveText(names.join(''));
+}
