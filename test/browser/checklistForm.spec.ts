@@ -128,6 +128,20 @@ test('an item is dragged past a taller one', async ({app}) => {
   ]);
 });
 
+test('a drag with the mouse does not also press the handle', async ({
+  app,
+  page,
+}) => {
+  await openForm(app, ['Water', 'Gas']);
+  await app.getButton('Reorder: Item 2').hover();
+  const {x, y} = await getHandleCentre(app, 1);
+  await page.mouse.down();
+  await page.mouse.move(x, y, {steps: 10});
+  await page.mouse.up();
+  await expect(app.getField('Item 1')).toHaveValue('Gas');
+  await expect(app.getButton(/^Move down/)).toHaveCount(0);
+});
+
 for (const {edge, fromNumber, toNumber, endY} of [
   {edge: 'bottom', fromNumber: 2, toNumber: 20, endY: 640},
   {edge: 'top', fromNumber: 19, toNumber: 1, endY: 20},

@@ -36,6 +36,7 @@ export function RunButton({
       icon={Play}
       variant={isInRow ? 'secondary' : 'primary'}
       isCompact={isInRow}
+      className={isInRow ? 'ml-1 mr-2' : undefined}
       onPress={openRun}
     />
   );

@@ -36,7 +36,13 @@ export function ReorderHandle({
     },
     onUpdate: event =>
       session.current?.updateDrag(event.absoluteY - touchStartY.current),
-    onDeactivate: event => session.current?.endDrag(event.canceled),
+    onDeactivate: event => {
+      session.current?.endDrag(event.canceled);
+      // Cleared a tick later, so that the release that ends a drag is not also a press.
+      setTimeout(() => {
+        session.current = null;
+      });
+    },
   });
   return (
     <GestureDetector gesture={panGesture}>
@@ -47,7 +53,7 @@ export function ReorderHandle({
           aria-expanded={isExpanded}
           icon={GripVertical}
           color={isExpanded ? 'accent' : 'muted'}
-          onPress={onPress}
+          onPress={() => session.current === null && onPress()}
         />
       </View>
     </GestureDetector>

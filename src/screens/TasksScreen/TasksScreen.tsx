@@ -1,5 +1,6 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Plus from 'lucide-react-native/icons/plus';
+import {useState} from 'react';
 
 import {Button} from '@/components/Button';
 import {EmptyState} from '@/components/EmptyState';
@@ -10,12 +11,19 @@ import {useDatabaseQuery} from '@/hooks/useDatabaseQuery';
 import {useHomeNames} from '@/hooks/useHomeNames';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
 
-import {TaskList} from './sections/TaskList';
+import {TaskList, type TaskStatus} from './sections/TaskList';
 
 export function TasksScreen() {
   const navigation = useAppNavigation();
   const homeNames = useHomeNames();
   const tasks = useDatabaseQuery(['tasks'], listTasks);
+  const [listedStatus, setListedStatus] = useState<TaskStatus>('open');
+
+  function openTaskForm() {
+    setListedStatus('open');
+    navigation.navigate('TaskForm', {});
+  }
+
   if (!tasks || !homeNames?.size) {
     return (
       <Screen title="Tasks" exitButton="none">
@@ -28,13 +36,7 @@ export function TasksScreen() {
       title="Tasks"
       exitButton="none"
       isScrollable={tasks.length === 0}
-      footer={
-        <Button
-          label="Add task"
-          icon={Plus}
-          onPress={() => navigation.navigate('TaskForm', {})}
-        />
-      }>
+      footer={<Button label="Add task" icon={Plus} onPress={openTaskForm} />}>
       {tasks.length === 0 ? (
         <EmptyState
           icon={CalendarCheck}
@@ -42,7 +44,12 @@ export function TasksScreen() {
           message="Add a job such as changing a filter, and get a reminder on the day it is due."
         />
       ) : (
-        <TaskList tasks={tasks} homeNames={homeNames} />
+        <TaskList
+          tasks={tasks}
+          homeNames={homeNames}
+          status={listedStatus}
+          onStatusChange={setListedStatus}
+        />
       )}
     </Screen>
   );

@@ -110,7 +110,7 @@ export function ChecklistForm({
             </View>
             <SectionHeader
               title="Items"
-              hint="Return adds the next item. Drag a handle to reorder."
+              hint="Return adds an item. Drag handles to reorder."
             />
           </>
         }

@@ -9,25 +9,23 @@ import {TextField} from '@/components/form/TextField';
 import {createTask, updateTask} from '@/database/tasks';
 import {useCommitWrite} from '@/hooks/useCommitWrite';
 import {usePermission} from '@/hooks/usePermission';
+import {useToast} from '@/hooks/useToast';
 import {FormScreen} from '@/modals/forms/FormScreen';
 import {HomeField} from '@/modals/forms/HomeField';
 import {usePickObject} from '@/modals/objectPicker/usePickObject';
-import type {HomeObject, IntervalUnit, TaskType} from '@/models/rows';
+import {formatCalendarDay} from '@/models/calendarDay';
+import type {HomeObject, TaskType} from '@/models/rows';
 import {
   type TaskFields,
   taskFormSchema,
   type TaskFormValues,
 } from '@/models/tasks/taskForm';
 
+import {IntervalField} from '../components/IntervalField';
+
 const TYPE_CHOICES: Choice<TaskType>[] = [
   {value: 'one_time', label: 'One-time'},
   {value: 'recurring', label: 'Recurring'},
-];
-const UNIT_CHOICES: Choice<IntervalUnit>[] = [
-  {value: 'day', label: 'Days'},
-  {value: 'week', label: 'Weeks'},
-  {value: 'month', label: 'Months'},
-  {value: 'year', label: 'Years'},
 ];
 
 interface TaskFormProps {
@@ -40,6 +38,7 @@ export function TaskForm({taskId, initialValues}: TaskFormProps) {
   const commitWrite = useCommitWrite();
   const pickObject = usePickObject();
   const {requestAccess} = usePermission('notifications');
+  const {showToast} = useToast();
   const form = useForm({
     resolver: zodResolver(taskFormSchema),
     defaultValues: initialValues,
@@ -65,6 +64,10 @@ export function TaskForm({taskId, initialValues}: TaskFormProps) {
     await commitWrite(({db}) =>
       isNew ? createTask(db, fields) : updateTask(db, taskId, fields),
     );
+    if (isNew) {
+      // Its row may be far down the list.
+      showToast(`Task added, due ${formatCalendarDay(fields.dueDate)}.`);
+    }
     // The task is saved, so a failed request must not fail the form. The Tasks banner offers it again.
     requestAccess().catch(() => undefined);
   }
@@ -94,21 +97,7 @@ export function TaskForm({taskId, initialValues}: TaskFormProps) {
       />
       <DateField name="dueDate" label="Due date" />
       <ChoiceField name="type" label="Type" choices={TYPE_CHOICES} />
-      {type === 'recurring' && (
-        <>
-          <TextField
-            name="intervalValue"
-            label="Interval"
-            keyboardType="number-pad"
-            selectTextOnFocus
-          />
-          <ChoiceField
-            name="intervalUnit"
-            label="Interval unit"
-            choices={UNIT_CHOICES}
-          />
-        </>
-      )}
+      {type === 'recurring' && <IntervalField />}
       <TextField name="notes" label="Notes" multiline />
     </FormScreen>
   );

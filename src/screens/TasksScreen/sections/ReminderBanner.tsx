@@ -15,8 +15,7 @@ export function ReminderBanner() {
     <Notice
       tone={isDenied ? 'warning' : 'info'}
       title="Reminders are off"
-      message="Allow notifications to be reminded at 09:00 on the day a task is due."
-      className="mx-5 mt-1">
+      message="Allow notifications to be reminded at 09:00 on the day a task is due.">
       <Button
         label={isDenied ? 'Open Settings' : 'Turn on reminders'}
         variant="plain"

@@ -1,6 +1,6 @@
 import {FlashList} from '@shopify/flash-list';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import {useMemo, useState} from 'react';
+import {useMemo} from 'react';
 import {View} from 'react-native';
 
 import {type Choice, ChoiceChips} from '@/components/ChoiceChips';
@@ -14,7 +14,7 @@ import {groupOpenTasks, type TaskGroup} from '@/models/tasks/taskGroups';
 
 import {ReminderBanner} from './ReminderBanner';
 
-type TaskStatus = TaskSummary['status'];
+export type TaskStatus = TaskSummary['status'];
 type ListEntry = TaskGroup | TaskSummary;
 
 const STATUS_CHOICES: Choice<TaskStatus>[] = [
@@ -52,11 +52,18 @@ function createEntries(
 interface TaskListProps {
   tasks: readonly TaskSummary[];
   homeNames: HomeNames;
+  /** Only tasks with this status are listed. */
+  status: TaskStatus;
+  onStatusChange(status: TaskStatus): void;
 }
 
-export function TaskList({tasks, homeNames}: TaskListProps) {
+export function TaskList({
+  tasks,
+  homeNames,
+  status,
+  onStatusChange,
+}: TaskListProps) {
   const today = useToday();
-  const [status, setStatus] = useState<TaskStatus>('open');
   const entries = useMemo(
     () => createEntries(tasks, status, today),
     [tasks, status, today],
@@ -76,31 +83,28 @@ export function TaskList({tasks, homeNames}: TaskListProps) {
   }
 
   return (
-    <>
-      <View className="px-5 pb-2">
-        <ChoiceChips<TaskStatus>
-          label="Tasks to show"
-          choices={STATUS_CHOICES}
-          value={status}
-          onChange={setStatus}
-        />
-      </View>
-      <FlashList
-        key={status}
-        data={entries}
-        renderItem={renderEntry}
-        keyExtractor={entry => (typeof entry === 'string' ? entry : entry.id)}
-        getItemType={entry => typeof entry}
-        // Otherwise the list would scroll after a completed task to its next due date.
-        maintainVisibleContentPosition={{disabled: true}}
-        ListHeaderComponent={
-          status === 'open' && entries.length > 0 ? ReminderBanner : null
-        }
-        ListEmptyComponent={
-          <EmptyState icon={CalendarCheck} {...EMPTY_TEXTS[status]} />
-        }
-        ListFooterComponent={<View className="h-4" />}
-      />
-    </>
+    <FlashList
+      data={entries}
+      renderItem={renderEntry}
+      keyExtractor={entry => (typeof entry === 'string' ? entry : entry.id)}
+      getItemType={entry => typeof entry}
+      // Otherwise the list would follow a completed task to its next due date.
+      maintainVisibleContentPosition={{disabled: true}}
+      ListHeaderComponent={
+        <View className="gap-3 px-5 pb-1">
+          <ChoiceChips
+            label="Tasks to show"
+            choices={STATUS_CHOICES}
+            value={status}
+            onChange={onStatusChange}
+          />
+          {status === 'open' && entries.length > 0 && <ReminderBanner />}
+        </View>
+      }
+      ListEmptyComponent={
+        <EmptyState icon={CalendarCheck} {...EMPTY_TEXTS[status]} />
+      }
+      ListFooterComponent={<View className="h-4" />}
+    />
   );
 }

@@ -1,0 +1,62 @@
+import {useController} from 'react-hook-form';
+import {View} from 'react-native';
+
+import {AppText} from '@/components/AppText';
+import {type Choice, ChoiceChips} from '@/components/ChoiceChips';
+import {Field} from '@/components/form/Field';
+import {Input} from '@/components/form/Input';
+import {useAnnouncement} from '@/hooks/useAnnouncement';
+import type {IntervalUnit} from '@/models/rows';
+
+const UNIT_CHOICES: Choice<IntervalUnit>[] = [
+  {value: 'day', label: 'Days'},
+  {value: 'week', label: 'Weeks'},
+  {value: 'month', label: 'Months'},
+  {value: 'year', label: 'Years'},
+];
+
+/** The error is beside the number: the form scrolls only far enough to show a focused input. */
+export function IntervalField() {
+  const {field, fieldState} = useController<{intervalValue: string}>({
+    name: 'intervalValue',
+  });
+  const {field: unitField} = useController<{intervalUnit: IntervalUnit}>({
+    name: 'intervalUnit',
+  });
+  const error = fieldState.error?.message;
+  useAnnouncement(error);
+  return (
+    <Field label="Interval">
+      <View className="mb-1 flex-row items-center gap-3">
+        <Input
+          ref={field.ref}
+          aria-label="Interval"
+          value={field.value}
+          onChangeText={field.onChange}
+          onBlur={field.onBlur}
+          isInvalid={fieldState.invalid}
+          keyboardType="number-pad"
+          selectTextOnFocus
+          className="w-20 self-start pr-1"
+        />
+        {error ? (
+          <AppText role="alert" className="flex-1 text-detail text-danger">
+            {error}
+          </AppText>
+        ) : (
+          <AppText className="flex-1">
+            {Number(field.value) === 1
+              ? unitField.value
+              : `${unitField.value}s`}
+          </AppText>
+        )}
+      </View>
+      <ChoiceChips
+        label="Interval unit"
+        choices={UNIT_CHOICES}
+        value={unitField.value}
+        onChange={unitField.onChange}
+      />
+    </Field>
+  );
+}
