@@ -9,6 +9,7 @@ import {
   openTasksAt,
   setAppVisibility,
 } from './support/taskSteps';
+import {openHome} from './support/zoneSteps';
 
 const NOW = '2027-01-08T12:00:00Z';
 
@@ -124,6 +125,22 @@ test.describe('with a reminder pending', () => {
     await app.pressButton('Delete task');
     await app.pressButton('Delete');
     await expect(getPendingReminders(page)).toHaveCount(0);
+  });
+
+  test('an imported copy of its task gets one too', async ({app, page}) => {
+    await app.grantPro();
+    await app.launchApp();
+    await openHome(app, 'Flat');
+    await app.pressButton('Export handoff');
+    const [download] = await Promise.all([
+      page.waitForEvent('download'),
+      app.pressButton('Export'),
+    ]);
+    await page
+      .getByLabel('AirDrop to the running app')
+      .setInputFiles(await download.path());
+    await app.pressButton('Import');
+    await expect(getPendingReminders(page)).toHaveCount(2);
   });
 
   test('it follows a permission change made in the system settings', async ({

@@ -3,6 +3,7 @@ import {addInterval} from '@/models/calendarDay';
 import {createHomeBuilder} from '../../dev/sample/homeBuilder';
 import {expect, test} from './support/fixtures';
 import {
+  addTask,
   fillNewTask,
   getTaskRows,
   openTask,
@@ -241,6 +242,17 @@ test('with one home, the form does not ask for it', async ({app}) => {
   await openTasksAt(app, NOW, createFlat().record);
   await fillNewTask(app, 'Descale', '2027-03-01');
   await expect(app.getButton(/^Home:/)).toHaveCount(0);
+});
+
+test('a task added from an object is linked to it', async ({app}) => {
+  const flat = createFlat();
+  await app.seedHome(flat.record, {zone: flat.record.zones[0]});
+  await app.getText('Boiler').click();
+  await addTask(app, 'Descale', '2027-03-01');
+  await expect(getTaskRows(app)).toContainText('Descale');
+  expect(await app.executeSql('SELECT objectId FROM tasks')).toEqual([
+    {objectId: flat.boiler.id},
+  ]);
 });
 
 test('changing the home clears the object', async ({app}) => {

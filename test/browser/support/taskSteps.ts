@@ -15,11 +15,11 @@ export async function openTask(app, title) {
   await getTaskRows(app).filter({hasText: title}).click();
 }
 
-/** Starts and ends on the Tasks tab. */
+/** Starts and ends on a screen with an Add task button. */
 export async function addTask(app, title, dueDate) {
   await fillNewTask(app, title, dueDate);
   await app.pressButton('Save');
-  await expect(app.getHeading('Tasks')).toBeVisible();
+  await expect(app.page.getByLabel('Due date')).toHaveCount(0);
 }
 
 export async function fillNewTask(app, title, dueDate) {
