@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 
 import {Button, type ButtonProps} from '@/components/Button';
 import {Notice} from '@/components/Notice';
@@ -22,7 +22,9 @@ export function TransferFooter({
   return (
     <>
       {transfer.error !== null && (
-        <Notice tone="danger" message={describeFailure(transfer.error)} />
+        <ScrollView className="max-h-60" alwaysBounceVertical={false}>
+          <Notice tone="danger" message={describeFailure(transfer.error)} />
+        </ScrollView>
       )}
       {transfer.fraction !== null && (
         <View className="flex-row items-center gap-4 pb-1">

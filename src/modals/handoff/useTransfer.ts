@@ -3,6 +3,9 @@ import {useEffect, useRef, useState} from 'react';
 import {CancelledError} from '@/features/handoff/progress';
 import type {ProgressOptions} from '@/ports/archive';
 
+/** Progress is reported for every file, but the screen renders once a step. */
+const PROGRESS_STEP_COUNT = 20;
+
 export type Transfer = ReturnType<typeof useTransfer>;
 
 /** The state of a cancellable export or import. Leaving the screen cancels it. */
@@ -26,8 +29,10 @@ export function useTransfer() {
     try {
       await operation({
         signal: controller.current.signal,
-        // Whole percents, so that thousands of files cause at most 100 renders.
-        onProgress: value => setFraction(Math.floor(value * 100) / 100),
+        onProgress: value =>
+          setFraction(
+            Math.floor(value * PROGRESS_STEP_COUNT) / PROGRESS_STEP_COUNT,
+          ),
       });
     } catch (failure) {
       setError(failure instanceof CancelledError ? null : failure);
