@@ -175,3 +175,30 @@ test('Undo takes back the last object of a series and its label', async ({
   await expect(app.getField('Physical label')).toHaveValue('B2');
   await expectRowsNear(app, 'SELECT name FROM objects', [{name: 'Oven'}]);
 });
+
+test('a series typed faster than it saves never loses a pin from view', async ({
+  app,
+  page,
+}) => {
+  await openPanelEditor(app);
+  await addToSeries(app, '1', {x: 0.1, y: 0.5});
+  const {x, y, width, height} = await getPhotoBox(page);
+  const removedNames = await getCanvasPart(page, 'photo-frame').evaluateHandle(
+    frame => {
+      const names = [];
+      new MutationObserver(records => {
+        const nodes = records.flatMap(record => [...record.removedNodes]);
+        names.push(...nodes.map((node: Element) => node.ariaLabel));
+      }).observe(frame, {childList: true});
+      return names;
+    },
+  );
+  for (let pinNumber = 2; pinNumber <= 9; pinNumber += 1) {
+    await page.mouse.click(x + (width * pinNumber) / 10, y + height / 2);
+    await page.keyboard.type(`${pinNumber}\n`);
+  }
+  await expectRowsNear(app, 'SELECT count(*) AS pinCount FROM pins', [
+    {pinCount: 9},
+  ]);
+  expect(new Set(await removedNames.jsonValue())).toEqual(new Set(['New pin']));
+});
