@@ -23,7 +23,7 @@ function projectPositions(...positions) {
 
 test('puts a tag to the right of its dot', () => {
   expect(projectPositions([0, 0, -2])).toMatchObject([
-    {dot: {x: 200, y: 300}, tag: {x: 209, y: 285}},
+    {dot: {x: 200, y: 300}, tag: {x: 210, y: 285}},
   ]);
 });
 

@@ -6,12 +6,13 @@ import {
   type Rect,
   type Size,
 } from '../geometry';
+import {PIN_DIAMETER} from '../photoEditor/marks';
 import type {HomeObject} from '../rows';
 import type {ArLabel} from './labels';
 import {projectToView} from './projection';
 import type {CameraPose} from './types';
 
-const DOT_RADIUS = 8;
+const DOT_RADIUS = PIN_DIAMETER / 2;
 /** From the centre of a dot to the near edge of its tag, in points. */
 const TAG_OFFSET = DOT_RADIUS + 1;
 

@@ -1,13 +1,16 @@
 import {useAtomValue} from 'jotai';
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {View} from 'react-native';
 
+import {PinDot} from '@/components/photoCanvas/MarkGlyphs';
 import {getMaxTagWidth, projectLabels} from '@/models/ar/labelLayout';
 import type {ArLabel} from '@/models/ar/labels';
 import type {Point, Size} from '@/models/geometry';
 
 import type {PoseAtom} from '../hooks/useArSession';
 import {LabelTag} from './LabelTag';
+
+const MemoizedPinDot = memo(PinDot);
 
 interface FloatingLabelsProps {
   labels: readonly ArLabel[];
@@ -46,9 +49,10 @@ export function FloatingLabels({
         <View
           key={object.id}
           testID="ar-dot"
-          className="absolute -left-2 -top-2 h-4 w-4 rounded-full border-2 border-white bg-ember"
-          style={translateTo(dot)}
-        />
+          className="absolute -left-3 -top-3 h-6 w-6 items-center justify-center"
+          style={translateTo(dot)}>
+          <MemoizedPinDot />
+        </View>
       ))}
       {labelsWithTags.map(({object, tag}) => (
         <View

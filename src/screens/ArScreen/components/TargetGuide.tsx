@@ -5,6 +5,7 @@ import {View} from 'react-native';
 
 import {AppText} from '@/components/AppText';
 import {Icon} from '@/components/Icon';
+import {PinDot} from '@/components/photoCanvas/MarkGlyphs';
 import {useAnnouncement} from '@/hooks/useAnnouncement';
 import {
   computeGuidance,
@@ -93,7 +94,7 @@ export function TargetGuide({
         <View
           className="absolute -left-8 -top-8 h-16 w-16 items-center justify-center rounded-full border-4 border-highlight"
           style={{transform: translation}}>
-          <View className="h-4 w-4 rounded-full border-2 border-white bg-ember" />
+          <PinDot />
         </View>
       )}
       <View
