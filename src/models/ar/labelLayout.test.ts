@@ -6,7 +6,7 @@ import {
   VIEW_SIZE,
 } from '../../../test/support/arPoses';
 import {hasOverlap} from '../geometry';
-import {projectLabels} from './labelLayout';
+import {MAX_VISIBLE_LABEL_COUNT, projectLabels} from './labelLayout';
 
 const TAG_SIZE = {width: 100, height: 30};
 
@@ -45,6 +45,14 @@ test('puts the tags of two columns on their outer sides', () => {
   const [left, right] = projectPositions([-0.1, 0, -2], [0.15, 0, -2]);
   expect(left.tag.x).toBeLessThan(left.dot.x);
   expect(right.tag.x).toBeGreaterThan(right.dot.x);
+});
+
+test('past the limit, omits the label furthest from the centre', () => {
+  const centralPositions = Array(MAX_VISIBLE_LABEL_COUNT).fill([0, 0, -2]);
+  const labels = projectPositions([0.5, 0, -2], ...centralPositions);
+  expect(labels.map(({dot}) => dot.x)).toEqual(
+    Array(MAX_VISIBLE_LABEL_COUNT).fill(200),
+  );
 });
 
 test('no tag covers another', () => {

@@ -12,6 +12,8 @@ import type {ArLabel} from './labels';
 import {projectToView} from './projection';
 import type {CameraPose} from './types';
 
+/** Bounds the work for each frame. */
+export const MAX_VISIBLE_LABEL_COUNT = 60;
 const DOT_RADIUS = PIN_DIAMETER / 2;
 /** From the centre of a dot to the near edge of its tag, in points. */
 const TAG_OFFSET = DOT_RADIUS + 1;
@@ -50,7 +52,7 @@ function listTagCandidates(
     .map(x => ({x, y, w, h}));
 }
 
-/** Returns the labels in view. Where tags collide, the one nearest the centre of the view is shown. */
+/** Returns the labels in view. Those nearest the centre of the view take priority. */
 export function projectLabels(
   labels: readonly ArLabel[],
   pose: CameraPose,
@@ -69,12 +71,15 @@ export function projectLabels(
   );
 
   const center = {x: viewSize.width / 2, y: viewSize.height / 2};
-  const labelsByPriority = [...projectedLabels].sort(
-    (first, second) =>
-      getDistance(first.dot, center) - getDistance(second.dot, center),
-  );
+  const labelsByPriority = [...projectedLabels]
+    .sort(
+      (first, second) =>
+        getDistance(first.dot, center) - getDistance(second.dot, center),
+    )
+    .slice(0, MAX_VISIBLE_LABEL_COUNT);
+
   const coversNoDot = (tag: Rect) =>
-    !projectedLabels.some(({dot}) => hasOverlap(tag, getDotRect(dot)));
+    !labelsByPriority.some(({dot}) => hasOverlap(tag, getDotRect(dot)));
   const occupiedRects: Rect[] = [];
   const isFree = (rect: Rect) =>
     !occupiedRects.some(other => hasOverlap(rect, other));
@@ -91,5 +96,6 @@ export function projectLabels(
       occupiedRects.push(label.tag, dotRect);
     }
   }
-  return projectedLabels;
+  // The input order is stable between frames, so the views are not reordered.
+  return projectedLabels.filter(label => labelsByPriority.includes(label));
 }

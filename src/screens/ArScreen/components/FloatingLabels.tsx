@@ -10,7 +10,14 @@ import type {Point, Size} from '@/models/geometry';
 import type {PoseAtom} from '../hooks/useArSession';
 import {LabelTag} from './LabelTag';
 
-const MemoizedPinDot = memo(PinDot);
+/** Only a tagged anchor gets a full pin, so that a tag between two dots is not ambiguous. */
+const AnchorDot = memo(function AnchorDot({hasTag}: {hasTag: boolean}) {
+  return hasTag ? (
+    <PinDot />
+  ) : (
+    <View className="h-2 w-2 rounded-full border border-chip bg-white" />
+  );
+});
 
 interface FloatingLabelsProps {
   labels: readonly ArLabel[];
@@ -45,13 +52,13 @@ export function FloatingLabels({
     <View
       pointerEvents={isPressable ? 'box-none' : 'none'}
       className="absolute inset-0">
-      {projectedLabels.map(({object, dot}) => (
+      {projectedLabels.map(({object, dot, tag}) => (
         <View
           key={object.id}
           testID="ar-dot"
           className="absolute -left-3 -top-3 h-6 w-6 items-center justify-center"
           style={translateTo(dot)}>
-          <MemoizedPinDot />
+          <AnchorDot hasTag={tag !== null} />
         </View>
       ))}
       {labelsWithTags.map(({object, tag}) => (
