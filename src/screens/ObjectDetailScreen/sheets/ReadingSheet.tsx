@@ -69,7 +69,7 @@ export function ReadingSheet({objectId, reading, onClose}: ReadingSheetProps) {
         placeholder="Such as Pressure"
         autoFocus={!reading}
       />
-      <View className="flex-row gap-3">
+      <View className="flex-row items-end gap-3">
         <LimitField name="min" label="Minimum" />
         <LimitField name="max" label="Maximum" />
       </View>
