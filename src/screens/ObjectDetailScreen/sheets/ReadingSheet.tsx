@@ -4,14 +4,13 @@ import {View} from 'react-native';
 
 import {ChoiceChips} from '@/components/ChoiceChips';
 import {TextField} from '@/components/form/TextField';
-import {insertRows, updateRow} from '@/database/rowQueries';
+import {saveRow} from '@/database/objects/saveRow';
 import {useCommitWrite} from '@/hooks/useCommitWrite';
 import type {CloseSheet} from '@/hooks/usePresentSheet';
 import {useServices} from '@/hooks/useServices';
 import {useUnitSystem} from '@/hooks/useUnitSystem';
 import {FormSheet} from '@/modals/forms/FormSheet';
 import {formatDecimal} from '@/models/decimalText';
-import {createId} from '@/models/ids';
 import {createReadingFormSchema, SUGGESTED_UNITS} from '@/models/recordForms';
 import type {Reading} from '@/models/rows';
 
@@ -51,9 +50,7 @@ export function ReadingSheet({objectId, reading, onClose}: ReadingSheetProps) {
 
   function saveReading(fields: Omit<Reading, 'id' | 'objectId'>) {
     return commitWrite(({db}) =>
-      reading
-        ? updateRow(db, 'readings', reading.id, fields)
-        : insertRows(db, 'readings', [{id: createId(), objectId, ...fields}]),
+      saveRow(db, 'readings', reading?.id, {objectId, ...fields}),
     );
   }
 

@@ -3,14 +3,13 @@ import {useForm} from 'react-hook-form';
 
 import {DateField} from '@/components/form/DateField';
 import {TextField} from '@/components/form/TextField';
-import {insertRows, updateRow} from '@/database/rowQueries';
+import {saveRow} from '@/database/objects/saveRow';
 import {useCommitWrite} from '@/hooks/useCommitWrite';
 import type {CloseSheet} from '@/hooks/usePresentSheet';
 import {useServices} from '@/hooks/useServices';
 import {FormSheet} from '@/modals/forms/FormSheet';
 import {getCalendarDay} from '@/models/calendarDay';
 import {formatDecimal} from '@/models/decimalText';
-import {createId} from '@/models/ids';
 import {createServiceEntryFormSchema} from '@/models/recordForms';
 import type {ServiceEntry} from '@/models/rows';
 
@@ -41,11 +40,7 @@ export function ServiceEntrySheet({
 
   function saveEntry(fields: Omit<ServiceEntry, 'id' | 'objectId'>) {
     return commitWrite(({db}) =>
-      entry
-        ? updateRow(db, 'serviceEntries', entry.id, fields)
-        : insertRows(db, 'serviceEntries', [
-            {id: createId(), objectId, ...fields},
-          ]),
+      saveRow(db, 'serviceEntries', entry?.id, {objectId, ...fields}),
     );
   }
 
