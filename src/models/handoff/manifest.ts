@@ -1,5 +1,6 @@
 import {z} from 'zod';
 
+import {createSnapshot} from '../checklists/runs';
 import {groupByKey} from '../collections';
 import {instantSchema} from '../fields';
 import {
@@ -77,11 +78,7 @@ function deriveRunItems(record: HomeRecord): ChecklistRun[] {
     // Runs times items can be far larger than the manifest itself.
     derivedItemCount += items.length;
     checkLimit('rows', derivedItemCount);
-    const checkedIds = new Set(run.checkedItemIds);
-    return {
-      ...run,
-      items: items.map(({id, text}) => ({text, checked: checkedIds.has(id)})),
-    };
+    return {...run, items: createSnapshot(run.checkedItemIds, items)};
   });
 }
 
