@@ -34,7 +34,7 @@ test('a result shows its breadcrumb and label', async ({app}) => {
   await app.seedHome(createFlat());
   await searchFor(app, 'kitchen');
   await expect(getResults(app)).toHaveAccessibleName(
-    'Kitchen breaker Flat › Cellar › Fuse box B12',
+    'Kitchen breaker B12 Flat › Cellar › Fuse box',
   );
 });
 
@@ -171,4 +171,15 @@ test('Home detail lists only its own shutoffs, each opening its path', async ({
   await expect(shutoffs).toHaveText([/Robinet/]);
   await shutoffs.click();
   await expect(app.getButton('Next')).toBeVisible();
+});
+
+test('the object picker uses the same search', async ({app, page}) => {
+  const record = createFlat();
+  await app.seedHome(record, {zone: record.zones[0]});
+  await page.getByTestId('zone-object-row').click();
+  await app.pressButton('Link connection');
+  await expect(getResults(app)).toHaveCount(4);
+  await app.expectAccessible();
+  await app.getField('Search').fill('fridge');
+  await expect(getResults(app)).toHaveText([/Kitchen breaker/]);
 });

@@ -11,6 +11,9 @@ import type {SearchResponse, SearchResult} from '@/models/search/results';
 import {ObjectResultRow} from './ObjectResultRow';
 import {ZoneResultRow} from './ZoneResultRow';
 
+/** Below the default, because every keystroke also renders the rows that are off screen. */
+const DRAW_DISTANCE = 80;
+
 interface SearchResultListProps {
   response: SearchResponse;
   onSelect(result: SearchResult): unknown;
@@ -64,6 +67,7 @@ export const SearchResultList = memo(function SearchResultList({
       data={results}
       renderItem={renderResult}
       getItemType={item => ('object' in item ? 'object' : 'zone')}
+      drawDistance={DRAW_DISTANCE}
       onEndReached={onEndReached}
       onEndReachedThreshold={1}
       // A new query replaces the list, so no row is worth keeping in view.

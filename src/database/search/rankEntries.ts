@@ -90,7 +90,7 @@ async function rankByWords(
       limit,
     );
 
-  // Terms that seldom occur together would cost a full scan of postings for each rank.
+  // Several terms often have few matches. One scan then finds them all, instead of one for each rank.
   if (terms.length > 1) {
     const allIds = await listMatches(RANK_5);
     if (allIds.length < limit) {
