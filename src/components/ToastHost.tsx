@@ -7,11 +7,14 @@ import {toastAtom} from '@/atoms/overlays';
 import {useAnnouncement} from '@/hooks/useAnnouncement';
 
 import {AppText} from './AppText';
+import {KeyboardSafeView} from './KeyboardSafeView';
 import {mergeClassNames} from './mergeClassNames';
 
 const DURATIONS_MS = {info: 3000, danger: 7000};
 
-/** Toasts appear at the top, where the keyboard cannot cover them. */
+/** Clears a screen's footer and the tab bar. */
+const BOTTOM_CLEARANCE = 146;
+
 export function ToastHost() {
   const [toast, setToast] = useAtom(toastAtom);
   const insets = useSafeAreaInsets();
@@ -23,21 +26,26 @@ export function ToastHost() {
     }
   }, [toast, setToast]);
 
-  if (!toast) {
-    return null;
-  }
   return (
-    <View
-      role="alert"
-      pointerEvents="none"
-      className={mergeClassNames(
-        'absolute inset-x-3 rounded-card border border-outline px-4 py-3',
-        toast.tone === 'danger' ? 'bg-alarm' : 'bg-chip',
-      )}
-      style={{top: insets.top + 6}}>
-      <AppText className="text-detail font-medium text-white">
-        {toast.text}
-      </AppText>
+    <View pointerEvents="none" className="absolute inset-0">
+      <KeyboardSafeView bottomInset={insets.bottom}>
+        <View
+          className="flex-1 items-center justify-end px-5"
+          style={{paddingBottom: insets.bottom + BOTTOM_CLEARANCE}}>
+          {toast && (
+            <View
+              role="alert"
+              className={mergeClassNames(
+                'max-w-full rounded-card border border-outline px-4 py-3',
+                toast.tone === 'danger' ? 'bg-alarm' : 'bg-chip',
+              )}>
+              <AppText className="text-detail font-medium text-white">
+                {toast.text}
+              </AppText>
+            </View>
+          )}
+        </View>
+      </KeyboardSafeView>
     </View>
   );
 }

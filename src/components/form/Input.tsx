@@ -20,7 +20,7 @@ export function Input({isInvalid, className, ...props}: InputProps) {
       className={mergeClassNames(
         // A size without a line height: iOS misaligns single-line input that has one.
         'min-h-12 rounded-control border px-3 py-3 text-[length:1rem] text-ink',
-        isInvalid ? 'border-danger' : 'border-outline focus:border-accent',
+        isInvalid ? 'border-danger' : 'border-outline focus:border-ink',
         props.multiline && 'min-h-22',
         className,
       )}
