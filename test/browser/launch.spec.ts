@@ -37,3 +37,13 @@ test('a second browser tab opens once the first is closed', async ({
   await secondApp.pressButton('Try again');
   await expect(secondApp.getHeading('Homes')).toBeVisible();
 });
+
+test('a screen whose read fails can be retried', async ({app}) => {
+  app.allowedErrors.push(/no such table/);
+  await app.executeSql('ALTER TABLE checklists RENAME TO unavailable');
+  await app.openTab('Checklists');
+  await expect(app.getHeading('Something went wrong')).toBeVisible();
+  await app.executeSql('ALTER TABLE unavailable RENAME TO checklists');
+  await app.pressButton('Try again');
+  await expect(app.getHeading('Checklists')).toBeVisible();
+});
