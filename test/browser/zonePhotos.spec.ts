@@ -7,6 +7,13 @@ import {
 } from './support/testPictures';
 import {addLibraryPhotos, getPhotoCards, takePhoto} from './support/zoneSteps';
 
+async function captureForReview(app) {
+  await app.pressButton('Add photo');
+  await app.pressButton('Take photo');
+  await app.pressButton('Shutter');
+  await expect(app.getButton('Use photo')).toBeEnabled();
+}
+
 test.describe('an empty zone', () => {
   test.beforeEach(async ({app}) => {
     const builder = createHomeBuilder('Flat');
@@ -37,9 +44,7 @@ test.describe('an empty zone', () => {
   });
 
   test('the camera keeps every capture that was not retaken', async ({app}) => {
-    await app.pressButton('Add photo');
-    await app.pressButton('Take photo');
-    await app.pressButton('Shutter');
+    await captureForReview(app);
     await app.pressButton('Take another');
     await app.pressButton('Shutter');
     await app.pressButton('Retake');
@@ -53,10 +58,7 @@ test.describe('an empty zone', () => {
   test('closing the camera asks before it discards a capture', async ({
     app,
   }) => {
-    await app.pressButton('Add photo');
-    await app.pressButton('Take photo');
-    await app.pressButton('Shutter');
-    await expect(app.getButton('Use photo')).toBeEnabled();
+    await captureForReview(app);
     await app.pressButton('Close');
     await app.pressButton('Discard');
     await expect.poll(() => app.listFilePaths()).toEqual([]);
@@ -77,10 +79,7 @@ test.describe('an empty zone', () => {
   test('a capture survives a full disk and is saved on retry', async ({
     app,
   }) => {
-    await app.pressButton('Add photo');
-    await app.pressButton('Take photo');
-    await app.pressButton('Shutter');
-    await expect(app.getButton('Use photo')).toBeEnabled();
+    await captureForReview(app);
     await app.setSwitch('disk', 'full');
     await app.pressButton('Use photo');
     await expect(app.getHeading('1 photo could not be saved')).toBeVisible();
