@@ -78,6 +78,7 @@ export async function measureDragCost(page: Page, record: HomeRecord) {
     page.evaluate<string[]>('renderedPinNames.splice(0)');
   const countWrites = async () =>
     (await executeSql('SELECT id FROM pinWrites')).length;
+  await getCanvasPart(page, 'mark-label').waitFor();
   await executeSql('CREATE TEMP TABLE pinWrites (id TEXT)');
   for (const event of ['INSERT', 'UPDATE']) {
     await executeSql(
@@ -85,7 +86,6 @@ export async function measureDragCost(page: Page, record: HomeRecord) {
        BEGIN INSERT INTO pinWrites VALUES (NEW.id); END`,
     );
   }
-  await getCanvasPart(page, 'mark-label').waitFor();
   // Proves that the recorder sees pins render.
   expect(new Set(await takeRenderedNames()).size).toBe(record.pins.length);
 
