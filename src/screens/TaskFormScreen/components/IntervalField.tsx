@@ -5,7 +5,6 @@ import {AppText} from '@/components/AppText';
 import {type Choice, ChoiceChips} from '@/components/ChoiceChips';
 import {Field} from '@/components/form/Field';
 import {Input} from '@/components/form/Input';
-import {useAnnouncement} from '@/hooks/useAnnouncement';
 import type {IntervalUnit} from '@/models/rows';
 
 const UNIT_CHOICES: Choice<IntervalUnit>[] = [
@@ -15,7 +14,6 @@ const UNIT_CHOICES: Choice<IntervalUnit>[] = [
   {value: 'year', label: 'Years'},
 ];
 
-/** The error is beside the number: the form scrolls only far enough to show a focused input. */
 export function IntervalField() {
   const {field, fieldState} = useController<{intervalValue: string}>({
     name: 'intervalValue',
@@ -23,11 +21,10 @@ export function IntervalField() {
   const {field: unitField} = useController<{intervalUnit: IntervalUnit}>({
     name: 'intervalUnit',
   });
-  const error = fieldState.error?.message;
-  useAnnouncement(error);
   return (
-    <Field label="Interval">
+    <Field label="Interval" error={fieldState.error?.message}>
       <View className="mb-1 flex-row items-center gap-3">
+        <AppText>Every</AppText>
         <Input
           ref={field.ref}
           aria-label="Interval"
@@ -37,19 +34,11 @@ export function IntervalField() {
           isInvalid={fieldState.invalid}
           keyboardType="number-pad"
           selectTextOnFocus
-          className="w-20 self-start pr-1"
+          className="w-20 pr-1"
         />
-        {error ? (
-          <AppText role="alert" className="flex-1 text-detail text-danger">
-            {error}
-          </AppText>
-        ) : (
-          <AppText className="flex-1">
-            {Number(field.value) === 1
-              ? unitField.value
-              : `${unitField.value}s`}
-          </AppText>
-        )}
+        <AppText className="flex-1">
+          {Number(field.value) === 1 ? unitField.value : `${unitField.value}s`}
+        </AppText>
       </View>
       <ChoiceChips
         label="Interval unit"
