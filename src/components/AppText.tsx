@@ -9,7 +9,7 @@ export function AppText({className, ...props}: TextProps) {
   return (
     <Text
       maxFontSizeMultiplier={MAX_TEXT_SCALE}
-      className={mergeClassNames('text-body text-ink', className)}
+      className={mergeClassNames('min-w-0 text-body text-ink', className)}
       {...props}
     />
   );

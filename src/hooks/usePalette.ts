@@ -1,4 +1,5 @@
-import {useColorScheme} from 'react-native';
+import {useSyncExternalStore} from 'react';
+import {Appearance} from 'react-native';
 
 import tokens from '@/constant/tokens.json';
 
@@ -9,7 +10,16 @@ const DARK_PALETTE: Palette = {...dark, ...fixed};
 export type Palette = typeof LIGHT_PALETTE;
 export type ColorName = keyof Palette;
 
+function subscribeToAppearance(onChange: () => void) {
+  const subscription = Appearance.addChangeListener(onChange);
+  return () => subscription.remove();
+}
+
 /** For props that take a colour value. Use class names everywhere else. */
 export function usePalette(): Palette {
-  return useColorScheme() === 'dark' ? DARK_PALETTE : LIGHT_PALETTE;
+  const colorScheme = useSyncExternalStore(
+    subscribeToAppearance,
+    Appearance.getColorScheme,
+  );
+  return colorScheme === 'dark' ? DARK_PALETTE : LIGHT_PALETTE;
 }
