@@ -18,7 +18,7 @@ body {
 }
 
 /* react-native-web colours the thumb of a switch that is on; iOS keeps it white. */
-#phone div:has(+ input[role='switch']) {
+[data-testid='switch'] > :nth-child(2) {
   background-color: white !important;
 }
 
@@ -27,8 +27,7 @@ body {
 }
 
 /* The phone detaches covered screens. Here their controls only leave the tab order. */
-#phone:not(:has([role='dialog']))
-  [aria-hidden='true']
+[aria-hidden='true']:not([data-testid='sheet-layer'])
   :is(button, input, textarea, [tabindex]) {
   visibility: hidden;
 }

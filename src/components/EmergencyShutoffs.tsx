@@ -1,20 +1,15 @@
 import {View} from 'react-native';
 
-import {listEmergencyShutoffs} from '@/database/search/resultRows';
-import {useDatabaseQuery} from '@/hooks/useDatabaseQuery';
-import {formatLocation} from '@/models/search/results';
+import {formatLocation, type ObjectResult} from '@/models/search/results';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
 
 import {ObjectRow} from './ObjectRow';
 import {SectionHeader} from './SectionHeader';
 
 /** The first section of a screen, with the band below it. Renders nothing if the home has no shutoffs. */
-export function EmergencyShutoffs({homeId}: {homeId: string}) {
+export function EmergencyShutoffs({shutoffs}: {shutoffs: ObjectResult[]}) {
   const navigation = useAppNavigation();
-  const shutoffs = useDatabaseQuery(['emergencyShutoffs', homeId], db =>
-    listEmergencyShutoffs(db, homeId),
-  );
-  if (!shutoffs?.length) {
+  if (shutoffs.length === 0) {
     return null;
   }
   return (

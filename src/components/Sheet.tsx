@@ -69,7 +69,7 @@ export function Sheet({
                 role="heading"
                 aria-level={2}
                 numberOfLines={3}
-                className="flex-1 py-2 text-title font-bold">
+                className="my-2 flex-1 text-title font-bold">
                 {title}
               </AppText>
               <IconButton

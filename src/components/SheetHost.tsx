@@ -13,6 +13,7 @@ export function SheetHost({children}: {children: ReactNode}) {
   return (
     <View className="flex-1 overflow-hidden">
       <View
+        testID="sheet-layer"
         collapsable={false}
         aria-hidden={sheets.length > 0}
         className="flex-1">
@@ -21,6 +22,7 @@ export function SheetHost({children}: {children: ReactNode}) {
       {sheets.map((sheet, index) => (
         <View
           key={sheet.id}
+          testID="sheet-layer"
           collapsable={false}
           aria-hidden={index < sheets.length - 1}
           className="absolute inset-0">

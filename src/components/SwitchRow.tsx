@@ -37,6 +37,7 @@ export function SwitchRow({
       </View>
       <View>
         <Switch
+          testID="switch"
           accessibilityLabel={label}
           value={value}
           onValueChange={handleChange}

@@ -3,10 +3,12 @@ import {sql} from 'kysely';
 import {createId} from '@/models/ids';
 import {sortNaturally} from '@/models/naturalOrder';
 import type {Home} from '@/models/rows';
+import type {ObjectResult} from '@/models/search/results';
 import {flattenZoneTree, type ZoneTreeEntry} from '@/models/zoneTree';
 
 import {findRow, insertRows, updateRow} from './rowQueries';
 import type {Database} from './schema';
+import {listEmergencyShutoffs} from './search/resultRows';
 import {listZonesWithCovers, type ZoneWithCover} from './zoneOverview';
 
 export interface HomeWithZoneCount extends Home {
@@ -21,6 +23,7 @@ export interface HomeSummary extends HomeWithZoneCount {
 export interface HomeOverview {
   home: HomeWithZoneCount;
   zoneTree: ZoneTreeEntry<ZoneWithCover>[];
+  shutoffs: ObjectResult[];
 }
 
 export async function listHomes(db: Database): Promise<Home[]> {
@@ -56,6 +59,7 @@ export async function findHomeOverview(
   return {
     home: {...home, zoneCount: zones.length},
     zoneTree: flattenZoneTree(zones),
+    shutoffs: await listEmergencyShutoffs(db, homeId),
   };
 }
 

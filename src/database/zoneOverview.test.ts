@@ -5,7 +5,7 @@ import {
   seedHome,
 } from '../../test/support/testStorage';
 import {findHomeOverview, listHomeSummaries} from './homes';
-import {countZoneObjects, findZoneOverview} from './zoneOverview';
+import {findZoneOverview} from './zoneOverview';
 
 async function seedPanel(storage) {
   const builder = createHomeBuilder('Flat');
@@ -65,7 +65,6 @@ test('the home and zone screens scan no table that grows with a home', async () 
   await listHomeSummaries(storage.db);
   await findHomeOverview(storage.db, panel.homeId);
   await findZoneOverview(storage.db, panel.id);
-  await countZoneObjects(storage.db, panel.id);
 
   const plans = await Promise.all(
     [...executeStatement.mock.calls].map(([sql, parameters]) =>

@@ -12,6 +12,7 @@ import {findBreadcrumb, listZonePhotos} from './zoneContents';
 export interface ZoneWithCover extends Zone {
   /** The file of the zone's first photo. */
   coverPath: string | null;
+  objectCount: number;
 }
 
 export interface MarkedPhoto extends Photo {
@@ -44,26 +45,15 @@ export function listZonesWithCovers(
     SELECT filePath FROM photos WHERE zoneId = zones.id
     ORDER BY photos.sortIndex, photos.id LIMIT 1
   )`;
+  const objectCount = sql<number>`(SELECT count(*) FROM objects WHERE zoneId = zones.id)`;
   return db
     .selectFrom('zones')
     .selectAll()
-    .select(coverPath.as('coverPath'))
+    .select([coverPath.as('coverPath'), objectCount.as('objectCount')])
     .where(column, '=', id)
     .orderBy('sortIndex')
     .orderBy('id')
     .execute();
-}
-
-export async function countZoneObjects(
-  db: Database,
-  zoneId: string,
-): Promise<number> {
-  const {objectCount} = await db
-    .selectFrom('objects')
-    .select(db.fn.countAll<number>().as('objectCount'))
-    .where('zoneId', '=', zoneId)
-    .executeTakeFirstOrThrow();
-  return objectCount;
 }
 
 async function listMarkedPhotos(

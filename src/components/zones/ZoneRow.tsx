@@ -1,6 +1,5 @@
 import {ListRow, type ListRowProps} from '@/components/ListRow';
-import {countZoneObjects, type ZoneWithCover} from '@/database/zoneOverview';
-import {useDatabaseQuery} from '@/hooks/useDatabaseQuery';
+import type {ZoneWithCover} from '@/database/zoneOverview';
 import {formatCount, ZONE_TYPE_NAMES} from '@/models/displayText';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
 
@@ -13,10 +12,7 @@ interface ZoneRowProps extends Pick<ListRowProps, 'accessory'> {
 /** A row that opens `zone`. */
 export function ZoneRow({zone, accessory}: ZoneRowProps) {
   const navigation = useAppNavigation();
-  // Only rendered rows count their objects, so a long tree never scans the whole home.
-  const objectCount = useDatabaseQuery(['zoneObjectCount', zone.id], db =>
-    countZoneObjects(db, zone.id),
-  );
+  const {objectCount} = zone;
   const typeName = ZONE_TYPE_NAMES[zone.type];
   return (
     <ListRow

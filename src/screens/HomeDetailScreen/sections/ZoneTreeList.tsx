@@ -9,11 +9,12 @@ import {EmptyState} from '@/components/EmptyState';
 import {SectionHeader} from '@/components/SectionHeader';
 import {TreeIndent} from '@/components/zones/TreeIndent';
 import {ZoneRow} from '@/components/zones/ZoneRow';
+import {LIST_DRAW_DISTANCE} from '@/constant/lists';
 import type {HomeOverview} from '@/database/homes';
 import {useReorderSheets} from '@/modals/zones/useReorderSheets';
 import {describeHomeOrigin} from '@/models/homeNames';
 
-function TreeHeader({home, zoneTree}: HomeOverview) {
+function TreeHeader({home, zoneTree, shutoffs}: HomeOverview) {
   const {reorderZones} = useReorderSheets();
   const origin = describeHomeOrigin(home);
   const topLevelZones = zoneTree
@@ -29,7 +30,7 @@ function TreeHeader({home, zoneTree}: HomeOverview) {
       {origin !== null && (
         <AppText className="px-5 text-detail text-muted">{origin}</AppText>
       )}
-      <EmergencyShutoffs homeId={home.id} />
+      <EmergencyShutoffs shutoffs={shutoffs} />
       {topLevelZones.length > 0 && (
         <SectionHeader
           title="Zones"
@@ -45,8 +46,9 @@ export function ZoneTreeList({overview}: {overview: HomeOverview}) {
   return (
     <FlashList
       data={overview.zoneTree}
+      drawDistance={LIST_DRAW_DISTANCE}
       keyExtractor={entry => entry.zone.id}
-      // The shutoffs load after the tree, and must not be inserted above the viewport.
+      // A new shutoff must not be inserted above the viewport.
       maintainVisibleContentPosition={{disabled: true}}
       contentContainerStyle={{paddingBottom: 16}}
       ListHeaderComponent={<TreeHeader {...overview} />}

@@ -2,6 +2,7 @@ import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {useMemo, useRef} from 'react';
 
 import {ZoneRow} from '@/components/zones/ZoneRow';
+import {LIST_DRAW_DISTANCE} from '@/constant/lists';
 import type {
   ListedObject,
   ZoneOverview,
@@ -81,6 +82,7 @@ export function ZoneContentList({overview, onAddPhoto}: ZoneContentListProps) {
     <FlashList
       ref={list}
       data={items}
+      drawDistance={LIST_DRAW_DISTANCE}
       keyExtractor={item => item.key}
       getItemType={item => item.type}
       renderItem={renderItem}
