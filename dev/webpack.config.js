@@ -74,6 +74,7 @@ module.exports = (_, {mode}) => ({
     host: '127.0.0.1',
     port: process.env.PORT ?? 8080,
     hot: false,
+    compress: false,
     static: false,
     client: {
       overlay: {errors: true, warnings: false, runtimeErrors: false},

@@ -4,7 +4,7 @@ import type {PickedFile, Pickers} from '@/ports/pickers';
 import {files} from './files';
 import {writeFile} from './opfs';
 
-export function openFileChooser(
+function openFileChooser(
   options: {accept?: string; multiple?: boolean} = {},
 ): Promise<File[]> {
   const input = Object.assign(document.createElement('input'), {
