@@ -1,5 +1,6 @@
+import type {Rect} from '../geometry';
 import type {HomeObject} from '../rows';
-import {getTargetBounds, type PathStep, type TargetBounds} from './pathSteps';
+import {getTargetBounds, type PathStep} from './pathSteps';
 
 export interface Directions {
   instruction: string;
@@ -9,21 +10,22 @@ export interface Directions {
   note: string | null;
 }
 
-function getThirdName(
+/** Returns null for the middle third. */
+function getSideName(
   fraction: number,
-  firstName: string,
-  lastName: string,
+  startName: string,
+  endName: string,
 ): string | null {
   if (fraction < 1 / 3) {
-    return firstName;
+    return startName;
   }
-  return fraction > 2 / 3 ? lastName : null;
+  return fraction > 2 / 3 ? endName : null;
 }
 
-function describePosition({x, y, w, h}: TargetBounds): string {
+function describePosition({x, y, w, h}: Rect): string {
   const sides = [
-    getThirdName(y + h / 2, 'top', 'bottom'),
-    getThirdName(x + w / 2, 'left', 'right'),
+    getSideName(y + h / 2, 'top', 'bottom'),
+    getSideName(x + w / 2, 'left', 'right'),
   ].filter(Boolean);
   return sides.length > 0
     ? `At the ${sides.join(' ')} of the photo.`

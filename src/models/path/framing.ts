@@ -1,89 +1,79 @@
-import {fitSize, type Point, type Size} from '../geometry';
-import type {TargetBounds} from './pathSteps';
+// "Stage" and "frame" mean what they do in photoEditor/viewport.ts. A target is in photo fractions.
+import {
+  clampValue,
+  type Point,
+  type Rect,
+  type Size,
+  translateRect,
+} from '../geometry';
+import {constrainFrame, fitFrame} from '../photoEditor/viewport';
 
-/** Any closer, and the surroundings that identify the spot are out of view. */
+/** A higher zoom would crop the surroundings that identify the target. */
 const MAX_ZOOM = 1.9;
-const MAX_TARGET_SHARE = 0.6;
-const MIN_OPENING_SIZE = 88;
-const CAPTION_GAP = 6;
+/** The largest fraction of the stage's width or height that a close-up gives its target. */
+const MAX_TARGET_RATIO = 0.6;
+const MIN_CUTOUT_LENGTH = 88;
+/** Between the cutout, its caption and the edge of the stage. */
+const GAP = 6;
 
-/** The photo's position and size on the stage, in points. */
-export type PhotoFrame = Point & Size;
-
-/** Centres `focusFraction` on one axis, as far as the photo's edges allow. */
-function getAxisOffset(
-  stageLength: number,
-  photoLength: number,
-  focusFraction: number,
-): number {
-  if (photoLength <= stageLength) {
-    return (stageLength - photoLength) / 2;
-  }
-  const centredOffset = stageLength / 2 - focusFraction * photoLength;
-  return Math.min(0, Math.max(stageLength - photoLength, centredOffset));
+/** Returns the undimmed rectangle around `target`, relative to the top left of `frame`. */
+export function getCutout(frame: Rect, target: Rect): Rect {
+  const w = Math.max(MIN_CUTOUT_LENGTH, target.w * frame.w);
+  const h = Math.max(MIN_CUTOUT_LENGTH, target.h * frame.h);
+  return {
+    x: (target.x + target.w / 2) * frame.w - w / 2,
+    y: (target.y + target.h / 2) * frame.h - h / 2,
+    w,
+    h,
+  };
 }
 
-/** Frames a close-up of `target`, or the whole photo when `target` is null. */
-export function framePhoto(
-  photo: Size,
-  stage: Size,
-  target: TargetBounds | null,
-): PhotoFrame {
-  const {x, y, w, h} = target ?? {x: 0, y: 0, w: 1, h: 1};
-  const fitted = fitSize(photo, stage);
-  const targetShare = Math.max(
-    (w * fitted.width) / stage.width,
-    (h * fitted.height) / stage.height,
+/** Returns the nearest `start` that keeps `length` inside the stage. It is centred if it does not fit. */
+function clampToStage(start: number, length: number, stageLength: number) {
+  const margin = Math.min(GAP, (stageLength - length) / 2);
+  return clampValue(start, margin, stageLength - length - margin);
+}
+
+/** Frames a close-up of `target`. Near an edge, the photo is inset so that the whole cutout is visible. */
+export function frameCloseUp(photo: Size, stage: Size, target: Rect): Rect {
+  const fitted = fitFrame(photo, stage);
+  const targetRatio = Math.max(
+    (target.w * fitted.w) / stage.width,
+    (target.h * fitted.h) / stage.height,
   );
-  const zoom = Math.max(1, Math.min(MAX_ZOOM, MAX_TARGET_SHARE / targetShare));
-  const width = fitted.width * zoom;
-  const height = fitted.height * zoom;
-  return {
-    x: getAxisOffset(stage.width, width, x + w / 2),
-    y: getAxisOffset(stage.height, height, y + h / 2),
-    width,
-    height,
-  };
-}
-
-/** Returns the bright area around `target`, relative to the photo's top left corner. */
-export function getOpening(
-  frame: Size,
-  {x, y, w, h}: TargetBounds,
-): PhotoFrame {
-  const width = Math.max(MIN_OPENING_SIZE, w * frame.width);
-  const height = Math.max(MIN_OPENING_SIZE, h * frame.height);
-  return {
-    x: (x + w / 2) * frame.width - width / 2,
-    y: (y + h / 2) * frame.height - height / 2,
-    width,
-    height,
-  };
+  const zoom = clampValue(MAX_TARGET_RATIO / targetRatio, 1, MAX_ZOOM);
+  const w = fitted.w * zoom;
+  const h = fitted.h * zoom;
+  const x = stage.width / 2 - (target.x + target.w / 2) * w;
+  const y = stage.height / 2 - (target.y + target.h / 2) * h;
+  const frame = constrainFrame({x, y, w, h}, stage);
+  const cutout = translateRect(getCutout(frame, target), frame);
+  return translateRect(frame, {
+    x: clampToStage(cutout.x, cutout.w, stage.width) - cutout.x,
+    y: clampToStage(cutout.y, cutout.h, stage.height) - cutout.y,
+  });
 }
 
 interface CaptionLayout {
   caption: Size;
-  opening: PhotoFrame;
-  frame: PhotoFrame;
+  cutout: Rect;
+  frame: Rect;
   stage: Size;
 }
 
-/** Places the caption above the opening, or else below it, and always on the stage. */
+/** Positions the caption above the cutout, or else below it, and always on the stage. Relative to `frame`. */
 export function getCaptionPosition({
   caption,
-  opening,
+  cutout,
   frame,
   stage,
 }: CaptionLayout): Point {
-  const minX = CAPTION_GAP - frame.x;
-  const minY = CAPTION_GAP - frame.y;
-  const maxX = stage.width - frame.x - caption.width - CAPTION_GAP;
-  const maxY = stage.height - frame.y - caption.height - CAPTION_GAP;
-  const centredX = opening.x + (opening.width - caption.width) / 2;
-  const aboveY = opening.y - CAPTION_GAP - caption.height;
-  const belowY = opening.y + opening.height + CAPTION_GAP;
+  const {x, y, w, h} = translateRect(cutout, frame);
+  const centeredX = x + (w - caption.width) / 2;
+  const aboveY = y - GAP - caption.height;
+  const preferredY = aboveY >= GAP ? aboveY : y + h + GAP;
   return {
-    x: Math.max(minX, Math.min(maxX, centredX)),
-    y: aboveY >= minY ? aboveY : Math.min(maxY, belowY),
+    x: clampToStage(centeredX, caption.width, stage.width) - frame.x,
+    y: clampToStage(preferredY, caption.height, stage.height) - frame.y,
   };
 }

@@ -1,3 +1,4 @@
+import type {Rect} from '../geometry';
 import type {Photo, Pin, Region, Zone} from '../rows';
 
 export interface PathStep {
@@ -54,10 +55,8 @@ export function buildPathSteps({
   });
 }
 
-export type TargetBounds = Pick<Region, 'x' | 'y' | 'w' | 'h'>;
-
 /** Returns the marked part of the photo in fractions. A pin has no extent; an imported region may overhang. */
-export function getTargetBounds({region, pin}: PathStep): TargetBounds | null {
+export function getTargetBounds({region, pin}: PathStep): Rect | null {
   if (region) {
     const {x, y, w, h} = region;
     return {x, y, w: Math.min(w, 1 - x), h: Math.min(h, 1 - y)};

@@ -1,32 +1,32 @@
 import {View} from 'react-native';
 
-import type {PhotoFrame} from '@/models/path/framing';
+import type {Rect} from '@/models/geometry';
 
 interface SpotlightProps {
   /** The part of the parent that stays bright. */
-  opening: PhotoFrame;
+  cutout: Rect;
   radius: number;
-  /** How far the dimming extends around the opening. */
-  reach: number;
+  /** How far the dimming extends around the cutout. */
+  spread: number;
 }
 
 /** The dimming is one wide border. With `overflow-hidden`, iOS draws it without a bitmap. */
 export function Spotlight({
-  opening: {x, y, width, height},
+  cutout: {x, y, w, h},
   radius,
-  reach,
+  spread,
 }: SpotlightProps) {
   return (
     <View pointerEvents="none" className="absolute inset-0 overflow-hidden">
       <View
         className="absolute overflow-hidden border-dim"
         style={{
-          left: x - reach,
-          top: y - reach,
-          width: width + 2 * reach,
-          height: height + 2 * reach,
-          borderWidth: reach,
-          borderRadius: reach + radius,
+          left: x - spread,
+          top: y - spread,
+          width: w + 2 * spread,
+          height: h + 2 * spread,
+          borderWidth: spread,
+          borderRadius: spread + radius,
         }}
       />
     </View>

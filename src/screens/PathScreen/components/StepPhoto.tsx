@@ -10,7 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import {PhotoImage} from '@/components/PhotoImage';
-import type {PhotoFrame} from '@/models/path/framing';
+import type {Rect} from '@/models/geometry';
 
 /** The whole photo stays for a moment first, so that the user can recognise the room. */
 const OVERVIEW_MS = 250;
@@ -18,8 +18,8 @@ const ZOOM_TIMING = {duration: 650, easing: Easing.inOut(Easing.cubic)};
 
 interface StepPhotoProps {
   filePath: string;
-  wholeFrame: PhotoFrame;
-  closeFrame: PhotoFrame;
+  fittedFrame: Rect;
+  closeUpFrame: Rect;
   isZoomedIn: boolean;
   children: ReactNode;
 }
@@ -27,8 +27,8 @@ interface StepPhotoProps {
 /** Laid out at the close-up's size and scaled down for the overview, so that the close-up is sharp. */
 export function StepPhoto({
   filePath,
-  wholeFrame,
-  closeFrame,
+  fittedFrame,
+  closeUpFrame,
   isZoomedIn,
   children,
 }: StepPhotoProps) {
@@ -41,39 +41,29 @@ export function StepPhoto({
     );
   }, [isZoomedIn, progress]);
 
-  const zoomStyle = useAnimatedStyle(() => ({
-    transform: [
-      {
-        translateX: interpolate(
-          progress.get(),
-          [0, 1],
-          [wholeFrame.x, closeFrame.x],
-        ),
-      },
-      {
-        translateY: interpolate(
-          progress.get(),
-          [0, 1],
-          [wholeFrame.y, closeFrame.y],
-        ),
-      },
-      {
-        scale: interpolate(
-          progress.get(),
-          [0, 1],
-          [wholeFrame.width / closeFrame.width, 1],
-        ),
-      },
-    ],
-  }));
+  const zoomStyle = useAnimatedStyle(() => {
+    const interpolateFrame = (key: keyof Rect) =>
+      interpolate(
+        progress.get(),
+        [0, 1],
+        [fittedFrame[key], closeUpFrame[key]],
+      );
+    return {
+      transform: [
+        {translateX: interpolateFrame('x')},
+        {translateY: interpolateFrame('y')},
+        {scale: interpolateFrame('w') / closeUpFrame.w},
+      ],
+    };
+  });
 
   return (
     <Animated.View
       style={[
         {
           position: 'absolute',
-          width: closeFrame.width,
-          height: closeFrame.height,
+          width: closeUpFrame.w,
+          height: closeUpFrame.h,
           transformOrigin: 'top left',
         },
         zoomStyle,

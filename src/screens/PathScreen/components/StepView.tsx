@@ -9,8 +9,9 @@ import {Icon} from '@/components/Icon';
 import {IconButton} from '@/components/IconButton';
 import {ZONE_TYPE_ICONS} from '@/constant/icons';
 import type {Size} from '@/models/geometry';
-import {framePhoto} from '@/models/path/framing';
+import {frameCloseUp} from '@/models/path/framing';
 import {getTargetBounds, type PathStep} from '@/models/path/pathSteps';
+import {fitFrame} from '@/models/photoEditor/viewport';
 import type {HomeObject} from '@/models/rows';
 
 import {StepPhoto} from './StepPhoto';
@@ -45,27 +46,29 @@ export function StepView({
     );
   }
   const target = getTargetBounds(step);
-  const wholeFrame = framePhoto(photo, stage, null);
-  const closeFrame = framePhoto(photo, stage, target);
+  const fittedFrame = fitFrame(photo, stage);
+  const closeUpFrame = target
+    ? frameCloseUp(photo, stage, target)
+    : fittedFrame;
   return (
     <>
       <StepPhoto
         filePath={photo.filePath}
-        wholeFrame={wholeFrame}
-        closeFrame={closeFrame}
+        fittedFrame={fittedFrame}
+        closeUpFrame={closeUpFrame}
         isZoomedIn={(isCurrent || isMotionReduced) && !showsWholePhoto}>
         {isCurrent && target && (
           <TargetMarker
             step={step}
             object={object}
             target={target}
-            frame={closeFrame}
+            frame={closeUpFrame}
             stage={stage}
             onPress={onPressTarget}
           />
         )}
       </StepPhoto>
-      {isCurrent && target && closeFrame.width > wholeFrame.width && (
+      {isCurrent && target && closeUpFrame.w > fittedFrame.w && (
         <IconButton
           label={showsWholePhoto ? 'Show close-up' : 'Show whole photo'}
           icon={showsWholePhoto ? ZoomIn : Maximize}

@@ -4,29 +4,25 @@ import {AppText} from '@/components/AppText';
 import {LabelChip} from '@/components/LabelChip';
 import {Touchable} from '@/components/Touchable';
 import {useLayoutSize} from '@/hooks/useLayoutSize';
-import type {Size} from '@/models/geometry';
-import {
-  getCaptionPosition,
-  getOpening,
-  type PhotoFrame,
-} from '@/models/path/framing';
-import type {PathStep, TargetBounds} from '@/models/path/pathSteps';
+import type {Rect, Size} from '@/models/geometry';
+import {getCaptionPosition, getCutout} from '@/models/path/framing';
+import type {PathStep} from '@/models/path/pathSteps';
 import type {HomeObject} from '@/models/rows';
 
 import {Spotlight} from './Spotlight';
 
-const AREA_RADIUS = 10;
+const REGION_RADIUS = 10;
 
 interface TargetMarkerProps {
   step: PathStep;
   object: HomeObject;
-  target: TargetBounds;
-  frame: PhotoFrame;
+  target: Rect;
+  frame: Rect;
   stage: Size;
   onPress(): void;
 }
 
-/** Highlights the step's area or pin. Its parent has the size of `frame`. */
+/** Highlights the step's region or pin. Its parent has the size of `frame`. */
 export function TargetMarker({
   step: {nextZone},
   object,
@@ -36,28 +32,28 @@ export function TargetMarker({
   onPress,
 }: TargetMarkerProps) {
   const caption = useLayoutSize();
-  const opening = getOpening(frame, target);
-  const radius = nextZone ? AREA_RADIUS : opening.width / 2;
+  const cutout = getCutout(frame, target);
+  const radius = nextZone ? REGION_RADIUS : cutout.w / 2;
   const captionPosition =
     caption.size &&
-    getCaptionPosition({caption: caption.size, opening, frame, stage});
+    getCaptionPosition({caption: caption.size, cutout, frame, stage});
   const {name} = nextZone ?? object;
   return (
     <>
       <Spotlight
-        opening={opening}
+        cutout={cutout}
         radius={radius}
-        reach={Math.ceil(Math.hypot(frame.width, frame.height))}
+        spread={Math.ceil(Math.hypot(frame.w, frame.h))}
       />
       <Touchable
         aria-label={`${nextZone ? 'Area' : 'Pin'}: ${name}`}
         onPress={onPress}
         className="absolute items-center justify-center border-[3px] border-highlight"
         style={{
-          left: opening.x,
-          top: opening.y,
-          width: opening.width,
-          height: opening.height,
+          left: cutout.x,
+          top: cutout.y,
+          width: cutout.w,
+          height: cutout.h,
           borderRadius: radius,
         }}>
         {!nextZone && (
