@@ -19,8 +19,6 @@ export const SEARCH_PAGE_SIZE = 50;
 
 export interface ObjectScope {
   homeId: string;
-  /** Limits the list to the objects directly in this zone. */
-  zoneId?: string;
   excludedIds?: readonly string[];
 }
 
@@ -33,17 +31,12 @@ export interface SearchRequest {
 
 function createScopeConditions({
   homeId,
-  zoneId,
   excludedIds = [],
 }: ObjectScope): Condition[] {
-  const locationCondition =
-    zoneId === undefined
-      ? sql`EXISTS (
-          SELECT 1 FROM objects CROSS JOIN zones ON zones.id = zoneId
-          WHERE objects.id = entry.objectId AND homeId = ${homeId})`
-      : sql`entry.objectId IN (SELECT id FROM objects WHERE zoneId = ${zoneId})`;
   return [
-    locationCondition,
+    sql`EXISTS (
+      SELECT 1 FROM objects CROSS JOIN zones ON zones.id = zoneId
+      WHERE objects.id = entry.objectId AND homeId = ${homeId})`,
     sql`entry.objectId NOT IN (SELECT value FROM json_each(${JSON.stringify(excludedIds)}))`,
   ];
 }

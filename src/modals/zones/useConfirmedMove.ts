@@ -11,7 +11,7 @@ interface MoveRequest {
   writeMove(): Promise<void>;
 }
 
-/** The returned function confirms and writes a move. It resolves with false on cancel. */
+/** The returned function confirms and writes a move. */
 export function useConfirmedMove() {
   const confirmAction = useConfirm();
   const commitWrite = useCommitWrite();
@@ -21,7 +21,7 @@ export function useConfirmedMove() {
     targetZone,
     warning,
     writeMove,
-  }: MoveRequest): Promise<boolean> => {
+  }: MoveRequest): Promise<void> => {
     const targetName = targetZone ? `“${targetZone.name}”` : 'the top level';
     const isConfirmed =
       warning === null ||
@@ -34,6 +34,5 @@ export function useConfirmedMove() {
       await commitWrite(writeMove);
       showToast(`Moved to ${targetName}.`);
     }
-    return isConfirmed;
   };
 }

@@ -7,9 +7,8 @@ import {describePhotoDeletion} from '@/models/removalText';
 import type {Photo} from '@/models/rows';
 
 /**
- * The returned function confirms, deletes `photo` and resolves with true, or
- * with false on cancel. `onConfirmed` runs before the write, so that a screen
- * that shows the photo can leave it first.
+ * The returned function confirms and deletes `photo`. `onConfirmed` runs before
+ * the write, so that a screen that shows the photo can close first.
  */
 export function useDeletePhoto() {
   const {db} = useServices();
@@ -19,7 +18,7 @@ export function useDeletePhoto() {
   return async (
     photo: Pick<Photo, 'id'>,
     onConfirmed?: () => void,
-  ): Promise<boolean> => {
+  ): Promise<void> => {
     const isConfirmed = await confirmAction({
       title: 'Delete this photo?',
       message: describePhotoDeletion(await countPhotoMarks(db, photo.id)),
@@ -30,6 +29,5 @@ export function useDeletePhoto() {
       onConfirmed?.();
       await commitWrite(() => deleteRow(db, 'photos', photo.id));
     }
-    return isConfirmed;
   };
 }

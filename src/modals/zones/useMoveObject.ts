@@ -9,7 +9,7 @@ import type {HomeObject} from '@/models/rows';
 import {useConfirmedMove} from './useConfirmedMove';
 import {usePickZone} from './usePickZone';
 
-/** The returned function asks for a zone and moves `object` there. It resolves with false on cancel. */
+/** The returned function asks for a zone and moves `object` there. */
 export function useMoveObject() {
   const {db} = useServices();
   const pickZone = usePickZone();
@@ -18,14 +18,14 @@ export function useMoveObject() {
 
   return async (
     object: Pick<HomeObject, 'id' | 'name' | 'zoneId'>,
-  ): Promise<boolean> => {
+  ): Promise<void> => {
     const sourceZone = await findRow(db, 'zones', object.zoneId);
     const homeZones = sourceZone
       ? await listHomeZones(db, sourceZone.homeId)
       : [];
     if (homeZones.length < 2) {
       showToast('This home has no other zone. Add one, then move the object.');
-      return false;
+      return;
     }
     const targetZone = await pickZone({
       title: `Move “${object.name}” to`,
@@ -34,9 +34,9 @@ export function useMoveObject() {
       allowTopLevel: false,
     });
     if (!targetZone) {
-      return false;
+      return;
     }
-    return confirmMove({
+    await confirmMove({
       targetZone,
       warning: describeObjectMove(await countObjectPlacements(db, object.id)),
       writeMove: () => moveObject(db, object.id, targetZone.id),

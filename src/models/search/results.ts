@@ -4,19 +4,19 @@ import type {HomeObject, Zone} from '../rows';
 /** About two lines of a list row on the smallest iPhone. */
 const MAX_LOCATION_LENGTH = 72;
 
-interface Located {
+interface ResultLocation {
   /** The home's name, then the names of the enclosing zones from the top level down. */
   locationNames: string[];
 }
 
-export interface ObjectResult extends Located {
+export interface ObjectResult extends ResultLocation {
   object: Omit<
     HomeObject,
     'zoneId' | 'manufacturer' | 'serial' | 'installedOn'
   >;
 }
 
-export interface ZoneResult extends Located {
+export interface ZoneResult extends ResultLocation {
   zone: Pick<Zone, 'id' | 'name' | 'type'>;
 }
 

@@ -15,8 +15,8 @@ import {useSaveNavState} from '@/hooks/useSaveNavState';
 import {useAddPhotos} from '@/modals/photoSource/useAddPhotos';
 import type {RouteProps} from '@/navigation/routes';
 
-import {ZoneContentList} from './sections/ZoneContentList';
 import {useZoneMenu} from './hooks/useZoneMenu';
+import {ZoneContentList} from './sections/ZoneContentList';
 
 function ZoneDetail({zoneId}: {zoneId: string}) {
   const overview = useDatabaseQuery(['zoneOverview', zoneId], db =>

@@ -31,7 +31,7 @@ function LoadedZoneForm({zone}: {zone: Zone}) {
 }
 
 export function EditZoneForm({zoneId}: {zoneId: string}) {
-  const zone = useDatabaseQuery(['editedZone', zoneId], db =>
+  const zone = useDatabaseQuery(['zoneFormRow', zoneId], db =>
     findRow(db, 'zones', zoneId),
   );
   return zone ? (

@@ -1,11 +1,6 @@
-import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import {useController} from 'react-hook-form';
-import {View} from 'react-native';
 
-import {AppText} from '@/components/AppText';
-import {Field} from '@/components/form/Field';
-import {Icon} from '@/components/Icon';
-import {Touchable} from '@/components/Touchable';
+import {PickerField} from '@/components/form/PickerField';
 import {listHomeZones} from '@/database/zoneContents';
 import {useDatabaseQuery} from '@/hooks/useDatabaseQuery';
 import {TOP_LEVEL_LABEL, usePickZone} from '@/modals/zones/usePickZone';
@@ -42,28 +37,16 @@ export function ParentZoneField({homeId}: {homeId: string}) {
     return null;
   }
   const parentPath = listZonePath(homeZones, field.value);
-  const parentName = parentPath.at(-1)?.name ?? TOP_LEVEL_LABEL;
   return (
-    <Field
+    <PickerField
       label="Parent zone"
-      hint="Optional: the room or panel that this zone is inside.">
-      <Touchable
-        aria-label={`Parent zone: ${parentName}`}
-        onPress={pickParent}
-        className="min-h-12 flex-row items-center gap-2 rounded-control border border-outline px-3 py-2">
-        <View className="flex-1">
-          <AppText>{parentName}</AppText>
-          {parentPath.length > 1 && (
-            <AppText
-              numberOfLines={1}
-              ellipsizeMode="head"
-              className="text-caption text-muted">
-              {formatBreadcrumb(parentPath.slice(0, -1))}
-            </AppText>
-          )}
-        </View>
-        <Icon icon={ChevronsUpDown} color="muted" size={18} />
-      </Touchable>
-    </Field>
+      valueText={parentPath.at(-1)?.name ?? TOP_LEVEL_LABEL}
+      hint={
+        parentPath.length > 1
+          ? `In ${formatBreadcrumb(parentPath.slice(0, -1))}`
+          : 'Optional: the room or panel that this zone is inside.'
+      }
+      onPress={pickParent}
+    />
   );
 }
