@@ -31,12 +31,14 @@ test('describes each marked step in words', async () => {
   builder.addPin(builder.addPhoto(panel), breaker, {x: 0.1, y: 0.9});
   expect(await loadDirections()).toEqual([
     {
-      instruction: 'In Cellar, find Panel',
+      location: 'In Cellar',
+      instruction: 'Find Panel',
       position: 'In the middle of the photo.',
       note: null,
     },
     {
-      instruction: 'In Panel, find Oven',
+      location: 'In Panel',
+      instruction: 'Find Oven',
       position: 'At the bottom left of the photo.',
       note: null,
     },

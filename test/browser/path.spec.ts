@@ -99,8 +99,17 @@ test('a step reads as directions', async ({app, page}) => {
   await app.seedHome(createNestedHome(1).record);
   await openPath(app, 'stopcock');
   await expect(page.getByRole('group')).toHaveAccessibleName(
-    'Step 1 of 1. In Level 1, find Stopcock. At the bottom left of the photo. Labelled V1. Turn clockwise',
+    'Step 1 of 1. In Level 1. Find Stopcock. At the bottom left of the photo. Labelled V1. Turn clockwise',
   );
+});
+
+test('the longest names leave the location note in view', async ({app}) => {
+  const {record, zone, valve} = createNestedHome(1);
+  zone.name = 'Zone'.padEnd(60, ' of the cellar');
+  valve.name = 'Stopcock'.padEnd(80, ' of the cellar');
+  await app.seedHome(record);
+  await openPath(app, 'stopcock');
+  await expect(app.getText('Turn clockwise')).toBeInViewport({ratio: 1});
 });
 
 test('under Reduce Motion a step opens on its close-up', async ({
@@ -162,6 +171,6 @@ test('a connected object opens its own path', async ({app}) => {
   await openPath(app, 'stopcock');
   await app.pressButton('Summary');
   await app.pressButton('Show path: Boiler');
-  await expect(app.getText('In Loft, find Boiler')).toBeVisible();
+  await expect(app.getText('Find Boiler')).toBeVisible();
   await expect(app.getText('This zone has no photo')).toBeVisible();
 });

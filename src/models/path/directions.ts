@@ -3,6 +3,7 @@ import type {HomeObject} from '../rows';
 import {getTargetBounds, type PathStep} from './pathSteps';
 
 export interface Directions {
+  location: string;
   instruction: string;
   /** Where the target is on the photo, or null when nothing is marked. */
   position: string | null;
@@ -45,7 +46,8 @@ export function describeStep(
 ): Directions {
   const bounds = getTargetBounds(step);
   return {
-    instruction: `In ${step.zone.name}, find ${(step.nextZone ?? object).name}`,
+    location: `In ${step.zone.name}`,
+    instruction: `Find ${(step.nextZone ?? object).name}`,
     position: bounds && describePosition(bounds),
     note: bounds ? null : getFallbackNote(step),
   };

@@ -71,7 +71,7 @@ export function TargetMarker({
           opacity: captionPosition ? 1 : 0,
         }}>
         {!nextZone && object.physicalLabel !== null ? (
-          <LabelChip label={object.physicalLabel} />
+          <LabelChip label={object.physicalLabel} className="max-w-56" />
         ) : (
           <View className="rounded-full bg-highlight px-3 py-1">
             <AppText

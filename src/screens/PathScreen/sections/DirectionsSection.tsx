@@ -21,7 +21,7 @@ export function DirectionsSection({
   progressText,
   children,
 }: DirectionsSectionProps) {
-  const {instruction, position, note} = describeStep(step, object);
+  const {location, instruction, position, note} = describeStep(step, object);
   const {locationNote, physicalLabel} = step.nextZone
     ? {locationNote: null, physicalLabel: null}
     : object;
@@ -29,6 +29,7 @@ export function DirectionsSection({
   const detailText = [position, labelText].filter(Boolean).join(' ');
   const spokenText = [
     `Step ${progressText}.`,
+    `${location}.`,
     `${instruction}.`,
     note && `${note}.`,
     detailText,
@@ -44,10 +45,19 @@ export function DirectionsSection({
       className="max-h-[40%] grow-0"
       contentContainerClassName="min-h-24 gap-2 px-5 pb-1 pt-3">
       <View accessible role="group" aria-label={spokenText} className="gap-0.5">
-        <AppText className="text-detail font-bold text-accent">
-          {progressText}
+        <View className="flex-row gap-2">
+          <AppText className="text-detail font-bold text-accent">
+            {progressText}
+          </AppText>
+          <AppText
+            numberOfLines={1}
+            className="flex-1 text-detail font-semibold">
+            {location}
+          </AppText>
+        </View>
+        <AppText numberOfLines={3} className="text-title font-bold">
+          {instruction}
         </AppText>
-        <AppText className="text-title font-bold">{instruction}</AppText>
         {note !== null && (
           <AppText className="text-detail font-semibold text-warning">
             {note}
