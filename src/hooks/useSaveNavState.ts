@@ -1,9 +1,16 @@
 import {useFocusEffect} from '@react-navigation/native';
-import {useSetAtom} from 'jotai';
-import {useCallback} from 'react';
+import {atom, useSetAtom} from 'jotai';
+import {useCallback, useEffect} from 'react';
 
 import {navStateAtom} from '@/atoms/settings';
 import type {Breadcrumb} from '@/models/breadcrumb';
+
+const clearSavedPhotoAtom = atom(null, (get, set, photoId: string) => {
+  const navState = get(navStateAtom);
+  if (navState?.photoId === photoId) {
+    set(navStateAtom, {...navState, photoId: null});
+  }
+});
 
 /**
  * Saves the focused screen's location for the next launch. A null `breadcrumb`
@@ -14,6 +21,7 @@ export function useSaveNavState(
   photoId: string | null = null,
 ) {
   const setNavState = useSetAtom(navStateAtom);
+  const clearSavedPhoto = useSetAtom(clearSavedPhotoAtom);
   useFocusEffect(
     useCallback(() => {
       if (breadcrumb !== undefined) {
@@ -26,5 +34,14 @@ export function useSaveNavState(
         );
       }
     }, [breadcrumb, photoId, setNavState]),
+  );
+  // The screen under a closed photo may save no location of its own.
+  useEffect(
+    () => () => {
+      if (photoId !== null) {
+        clearSavedPhoto(photoId);
+      }
+    },
+    [photoId, clearSavedPhoto],
   );
 }

@@ -48,6 +48,20 @@ test('after a relaunch, Back climbs the zones', async ({app}) => {
   await expect(app.getHeading('Homes')).toBeVisible();
 });
 
+test('a relaunch does not reopen a photo that was closed', async ({app}) => {
+  await openPanelWith(app, (builder, zone) => {
+    builder.addPhoto(zone);
+    builder.addObject(zone, 'Fuse');
+  });
+  await getObjectRows(app).click();
+  await app.pressButton('Pin on photo');
+  await expect(app.getButton('Photo options')).toBeVisible();
+  await app.pressButton('Go back');
+  await expect(app.getHeading('Fuse')).toBeVisible();
+  await app.launchApp();
+  await expect(app.getButton('Zone options')).toBeVisible();
+});
+
 test('the breadcrumb opens a skipped level with its parent behind it', async ({
   app,
 }) => {
