@@ -1,9 +1,9 @@
 import {View} from 'react-native';
 
-import {formatLocation, type ObjectResult} from '@/models/search/results';
+import type {ObjectResult} from '@/models/search/results';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
 
-import {ObjectRow} from './ObjectRow';
+import {ObjectResultRow} from './search/ObjectResultRow';
 import {SectionHeader} from './SectionHeader';
 
 /** The first section of a screen, with the band below it. Renders nothing if the home has no shutoffs. */
@@ -16,10 +16,9 @@ export function EmergencyShutoffs({shutoffs}: {shutoffs: ObjectResult[]}) {
     <View className="border-b-[10px] border-band pb-3">
       <SectionHeader title="Emergency shutoffs" isFirst />
       {shutoffs.map(({object, locationNames}) => (
-        <ObjectRow
+        <ObjectResultRow
           key={object.id}
-          object={object}
-          subtitle={formatLocation(locationNames.slice(1))}
+          result={{object, locationNames: locationNames.slice(1)}}
           onPress={() => navigation.push('Path', {objectId: object.id})}
         />
       ))}

@@ -3,8 +3,10 @@ import {addZoneChain} from '../support/zoneChain';
 import {expect, test} from './support/fixtures';
 import {
   expectBreadcrumb,
+  getObjectRows,
   getZoneRows,
   openHome,
+  openZone,
   selectZoneOption,
   submitZoneForm,
 } from './support/zoneSteps';
@@ -137,6 +139,18 @@ test('a move first says which areas it removes', async ({app}) => {
   ).toBeVisible();
   await app.pressButton('Move');
   await expectBreadcrumb(app, ['Flat', 'Garage', 'Panel']);
+});
+
+test('moving an object first says that it removes its pin', async ({app}) => {
+  await openTree(app);
+  await openZone(app, 'Cabinet');
+  await getObjectRows(app).click();
+  await app.pressButton('Object options');
+  await app.pressButton('Move object');
+  await app.pressButton('Garage');
+  await expect(app.getText(/removes its 1 pin/)).toBeVisible();
+  await app.pressButton('Move');
+  await expectBreadcrumb(app, ['Flat', 'Garage']);
 });
 
 test('reordering top-level zones moves their subtrees', async ({app}) => {

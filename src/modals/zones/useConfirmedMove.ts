@@ -32,7 +32,7 @@ export function useConfirmedMove() {
       }));
     if (isConfirmed) {
       await commitWrite(writeMove);
-      showToast(`Moved to ${targetName}.`);
+      showToast(`Moved to ${targetName}`);
     }
   };
 }
