@@ -109,6 +109,14 @@ test('a query with no match says what to try', async ({app}) => {
   await app.expectAccessible();
 });
 
+test('a query with no match still leads to a shutoff', async ({app}) => {
+  await app.seedHome(createFlat());
+  await searchFor(app, 'stopcock');
+  await expect(app.getHeading('No matches')).toBeVisible();
+  await app.pressButton(/^Robinet/);
+  await expect(app.getButton('Next')).toBeVisible();
+});
+
 test('clearing the query lists the emergency shutoffs', async ({app}) => {
   await app.seedHome(createFlat());
   await searchFor(app, 'kitchen');

@@ -1,13 +1,11 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import SearchX from 'lucide-react-native/icons/search-x';
-import {memo, useLayoutEffect, useRef} from 'react';
+import {type ComponentType, memo, useLayoutEffect, useRef} from 'react';
 
-import {EmptyState} from '@/components/EmptyState';
 import {Notice} from '@/components/Notice';
 import {SectionHeader} from '@/components/SectionHeader';
-import {useAnnouncement} from '@/hooks/useAnnouncement';
 import type {SearchResponse, SearchResult} from '@/models/search/results';
 
+import {NoMatches} from './NoMatches';
 import {ObjectResultRow} from './ObjectResultRow';
 import {ZoneResultRow} from './ZoneResultRow';
 
@@ -18,17 +16,7 @@ interface SearchResultListProps {
   response: SearchResponse;
   onSelect(result: SearchResult): unknown;
   onEndReached(): void;
-}
-
-function NoMatches() {
-  useAnnouncement('No matches');
-  return (
-    <EmptyState
-      icon={SearchX}
-      title="No matches"
-      message="Check the spelling, or try fewer words or the label on the object."
-    />
-  );
+  EmptyComponent?: ComponentType;
 }
 
 /** Memoised, so that a keystroke re-renders the rows only once it is answered. */
@@ -36,6 +24,7 @@ export const SearchResultList = memo(function SearchResultList({
   response: {results, foldedQuery, isIndexCurrent},
   onSelect,
   onEndReached,
+  EmptyComponent = NoMatches,
 }: SearchResultListProps) {
   const listRef = useRef<FlashListRef<SearchResult>>(null);
   useLayoutEffect(() => {
@@ -83,7 +72,7 @@ export const SearchResultList = memo(function SearchResultList({
           />
         )
       }
-      ListEmptyComponent={NoMatches}
+      ListEmptyComponent={EmptyComponent}
     />
   );
 });

@@ -3,6 +3,7 @@ import {SearchResultList} from '@/components/search/SearchResultList';
 import {Screen} from '@/components/Screen';
 import {useSearch} from '@/hooks/useSearch';
 
+import {NoMatchesSection} from './sections/NoMatchesSection';
 import {Suggestions} from './sections/Suggestions';
 import {useOpenResult} from './useOpenResult';
 
@@ -17,6 +18,7 @@ export function SearchScreen() {
           response={response}
           onSelect={openResult}
           onEndReached={loadNextPage}
+          EmptyComponent={NoMatchesSection}
         />
       ) : (
         <Suggestions onSelect={openResult} />

@@ -9,7 +9,7 @@ export async function searchFor(app, query) {
   await app.page.getByTestId('search-field').fill(query);
 }
 
-/** Holds back every SQL statement. Resolves with a function that releases them. */
+/** Queues every SQL statement. Resolves with a function that flushes the queue. */
 export async function pauseDatabase(page) {
   const resume = await page.evaluateHandle(() => {
     const {postMessage} = Worker.prototype;
