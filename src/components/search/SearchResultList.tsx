@@ -3,14 +3,12 @@ import {type ComponentType, memo, useLayoutEffect, useRef} from 'react';
 
 import {Notice} from '@/components/Notice';
 import {SectionHeader} from '@/components/SectionHeader';
+import {LIST_DRAW_DISTANCE} from '@/constant/lists';
 import type {SearchResponse, SearchResult} from '@/models/search/results';
 
 import {NoMatches} from './NoMatches';
 import {ObjectResultRow} from './ObjectResultRow';
 import {ZoneResultRow} from './ZoneResultRow';
-
-/** Below the default, because every keystroke also renders the rows that are off screen. */
-const DRAW_DISTANCE = 80;
 
 interface SearchResultListProps {
   response: SearchResponse;
@@ -56,7 +54,7 @@ export const SearchResultList = memo(function SearchResultList({
       data={results}
       renderItem={renderResult}
       getItemType={item => ('object' in item ? 'object' : 'zone')}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={LIST_DRAW_DISTANCE}
       onEndReached={onEndReached}
       onEndReachedThreshold={1}
       // A new query replaces the list, so no row is worth keeping in view.

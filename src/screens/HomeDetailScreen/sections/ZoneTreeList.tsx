@@ -4,7 +4,6 @@ import Layers from 'lucide-react-native/icons/layers';
 import {View} from 'react-native';
 
 import {AppText} from '@/components/AppText';
-import {EmergencyShutoffs} from '@/components/EmergencyShutoffs';
 import {EmptyState} from '@/components/EmptyState';
 import {SectionHeader} from '@/components/SectionHeader';
 import {TreeIndent} from '@/components/zones/TreeIndent';
@@ -13,6 +12,8 @@ import {LIST_DRAW_DISTANCE} from '@/constant/lists';
 import type {HomeOverview} from '@/database/homes';
 import {useReorderSheets} from '@/modals/zones/useReorderSheets';
 import {describeHomeOrigin} from '@/models/homeNames';
+
+import {EmergencyShutoffs} from './EmergencyShutoffs';
 
 function TreeHeader({home, zoneTree, shutoffs}: HomeOverview) {
   const {reorderZones} = useReorderSheets();

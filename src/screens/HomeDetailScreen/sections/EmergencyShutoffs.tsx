@@ -1,12 +1,11 @@
 import {View} from 'react-native';
 
+import {ObjectResultRow} from '@/components/search/ObjectResultRow';
+import {SectionHeader} from '@/components/SectionHeader';
 import type {ObjectResult} from '@/models/search/results';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
 
-import {ObjectResultRow} from './search/ObjectResultRow';
-import {SectionHeader} from './SectionHeader';
-
-/** The first section of a screen, with the band below it. Renders nothing if the home has no shutoffs. */
+/** The first section of the screen, with the band below it. Renders nothing if the home has no shutoffs. */
 export function EmergencyShutoffs({shutoffs}: {shutoffs: ObjectResult[]}) {
   const navigation = useAppNavigation();
   if (shutoffs.length === 0) {
