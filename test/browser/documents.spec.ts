@@ -99,6 +99,36 @@ test('a picture from the library keeps its width and loses its position', async 
   });
 });
 
+test.describe('a capture whose save fails', () => {
+  test.beforeEach(async ({app}) => {
+    for (const name of ['Add document', 'Photo', 'Take photo', 'Shutter']) {
+      await app.pressButton(name);
+    }
+    await app.getButton('Use photo').waitFor();
+    await app.setSwitch('disk', 'full');
+    await app.pressButton('Use photo');
+    await app.getHeading('The document could not be saved').waitFor();
+  });
+
+  test('survives a dismissed sheet and is saved by Try again', async ({
+    app,
+  }) => {
+    await app.pressButton('Close');
+    await app.pressButton('Cancel');
+    await app.setSwitch('disk', 'normal');
+    await app.pressButton('Try again');
+    await saveForm(app, {Title: 'Rating plate'});
+    expect(await app.listFilePaths()).toEqual([
+      expect.stringMatching(/^\/data\/media\//),
+    ]);
+  });
+
+  test('leaves no file after Discard', async ({app}) => {
+    await app.pressButton('Discard');
+    await expect.poll(() => app.listFilePaths()).toEqual([]);
+  });
+});
+
 test('a scan is kept when its title form is dismissed', async ({app}) => {
   await app.pressButton('Add document');
   await app.pressButton('Scan');

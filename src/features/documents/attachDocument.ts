@@ -6,10 +6,6 @@ import {
   type RecordStorage,
   resolveMediaPath,
 } from '@/features/storage/mediaFiles';
-import {
-  discardTemporaryPath,
-  runInTemporaryDirectory,
-} from '@/features/storage/temporaryFiles';
 import {UserFacingError} from '@/models/errors';
 import {getFileExtension} from '@/models/fileName';
 import {createId} from '@/models/ids';
@@ -18,7 +14,7 @@ import type {Ports} from '@/ports';
 import type {PickedFile} from '@/ports/pickers';
 
 type DocumentServices = RecordStorage &
-  Pick<Ports, 'clock' | 'geotags' | 'images' | 'scanner'>;
+  Pick<Ports, 'clock' | 'geotags' | 'images'>;
 
 /** Cameras can store a position outside EXIF in these formats, so they are always re-encoded. */
 const CAMERA_MIME = /^image\/(jpeg|hei[cf]|avif|webp)$/;
@@ -49,22 +45,18 @@ function getDefaultTitle({name}: PickedFile): string {
   return baseName.trim() || name;
 }
 
-/** Attaches `source` at full resolution and with no GPS position, then removes the temporary file. */
-export async function attachPicture(
+/** Attaches a copy of `source` at full resolution and with no GPS position. */
+export function attachPicture(
   services: DocumentServices,
   objectId: string,
   source: PickedFile,
 ): Promise<ObjectDocument> {
-  try {
-    return await storeDocument(services, objectId, {
-      title: getDefaultTitle(source),
-      mime: 'image/jpeg',
-      extension: '.jpg',
-      writeFile: path => encodePicture(services.images, source, path, Infinity),
-    });
-  } finally {
-    await discardTemporaryPath(services.files, source.path);
-  }
+  return storeDocument(services, objectId, {
+    title: getDefaultTitle(source),
+    mime: 'image/jpeg',
+    extension: '.jpg',
+    writeFile: path => encodePicture(services.images, source, path, Infinity),
+  });
 }
 
 async function canRevealPosition(
@@ -77,49 +69,26 @@ async function canRevealPosition(
   );
 }
 
-/** Attaches `source` unchanged, unless it can reveal a GPS position, then removes the temporary file. */
+/** Attaches an exact copy of `source`, unless it can reveal a GPS position. */
 export async function attachFile(
   services: DocumentServices,
   objectId: string,
   source: PickedFile,
 ): Promise<ObjectDocument> {
   const {files} = services;
-  try {
-    if (!(await files.getFileSize(source.path))) {
-      throw new UserFacingError(
-        `“${source.name}” is empty or could not be read. Check that it opens in Files.`,
-      );
-    }
-    if (await canRevealPosition(services, source)) {
-      return await attachPicture(services, objectId, source);
-    }
-    return await storeDocument(services, objectId, {
-      title: getDefaultTitle(source),
-      mime: source.mime ?? 'application/octet-stream',
-      extension: getFileExtension(source.name),
-      writeFile: path => files.moveFile(source.path, path),
-    });
-  } finally {
-    await discardTemporaryPath(files, source.path);
+  if (!(await files.getFileSize(source.path))) {
+    throw new UserFacingError(
+      `“${source.name}” is empty or could not be read. Check that it opens in Files.`,
+    );
   }
-}
-
-/** Shows the scanner and attaches its PDF. Resolves with null on cancel. */
-export function attachScan(
-  services: DocumentServices,
-  objectId: string,
-): Promise<ObjectDocument | null> {
-  const {files, scanner} = services;
-  return runInTemporaryDirectory(files, async directory => {
-    const scanPath = `${directory}/scan.pdf`;
-    if ((await scanner.scanToPdf(scanPath)) === 'cancelled') {
-      return null;
-    }
-    return storeDocument(services, objectId, {
-      title: 'Scan',
-      mime: 'application/pdf',
-      extension: '.pdf',
-      writeFile: path => files.moveFile(scanPath, path),
-    });
+  if (await canRevealPosition(services, source)) {
+    return attachPicture(services, objectId, source);
+  }
+  return storeDocument(services, objectId, {
+    title: getDefaultTitle(source),
+    mime: source.mime ?? 'application/octet-stream',
+    extension: getFileExtension(source.name),
+    // Not a move: the source must survive a failed row write.
+    writeFile: path => files.copyFile(source.path, path),
   });
 }

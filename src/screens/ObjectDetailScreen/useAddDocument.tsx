@@ -3,12 +3,8 @@ import FileText from 'lucide-react-native/icons/file-text';
 import ScanText from 'lucide-react-native/icons/scan-text';
 
 import {ProBadge} from '@/components/ProBadge';
-import {
-  attachFile,
-  attachPicture,
-  attachScan,
-} from '@/features/documents/attachDocument';
-import {useCommitWrite} from '@/hooks/useCommitWrite';
+import {attachFile, attachPicture} from '@/features/documents/attachDocument';
+import {scanDocument} from '@/features/documents/scanDocument';
 import {usePermission} from '@/hooks/usePermission';
 import {useServices} from '@/hooks/useServices';
 import {useRequirePro} from '@/modals/paywall/useRequirePro';
@@ -17,22 +13,23 @@ import {useActionMenu} from '@/modals/useActionMenu';
 import {useConfirm} from '@/modals/useConfirm';
 
 import {useRenameDocument} from './useRenameDocument';
+import {useSaveDocument} from './useSaveDocument';
 
 /** A photo or scan is saved before its title is asked for, so dismissing that form loses nothing. */
 export function useAddDocument(objectId: string) {
   const services = useServices();
   const cameraPermission = usePermission('camera');
-  const commitWrite = useCommitWrite();
   const confirmAction = useConfirm();
   const pickPhotos = usePickPhotos();
   const renameDocument = useRenameDocument();
   const requirePro = useRequirePro();
+  const saveDocument = useSaveDocument(objectId);
   const showMenu = useActionMenu();
 
   async function addFile() {
     const source = await services.pickers.pickFile();
     if (source) {
-      await commitWrite(() => attachFile(services, objectId, source));
+      await saveDocument(source, attachFile);
     }
   }
 
@@ -41,10 +38,9 @@ export function useAddDocument(objectId: string) {
       title: 'Add a photo',
       allowMultiple: false,
     });
-    if (source) {
-      await renameDocument(
-        await commitWrite(() => attachPicture(services, objectId, source)),
-      );
+    const document = source && (await saveDocument(source, attachPicture));
+    if (document) {
+      await renameDocument(document);
     }
   }
 
@@ -68,7 +64,8 @@ export function useAddDocument(objectId: string) {
     if (!(await requirePro('scanning')) || !(await requireCamera())) {
       return;
     }
-    const document = await commitWrite(() => attachScan(services, objectId));
+    const source = await scanDocument(services);
+    const document = source && (await saveDocument(source, attachFile));
     if (document) {
       await renameDocument(document);
     }
