@@ -25,34 +25,48 @@ export function useIncomingFiles() {
       return;
     }
     const pendingPaths: string[] = [];
+    let lastOpenedPath: string | undefined;
+
+    const isImportOpen = () =>
+      container.getRootState()?.routes.some(({name}) => name === 'Import');
 
     const openNextFile = () => {
-      const isBlocked =
-        store.get(openSheetsAtom).length > 0 ||
-        container.getCurrentRoute()?.name === 'Import';
+      const isBlocked = store.get(openSheetsAtom).length > 0 || isImportOpen();
       const path = isBlocked ? undefined : pendingPaths.shift();
       if (path !== undefined) {
+        lastOpenedPath = path;
         container.dispatch(
           StackActions.push('Import', {path, isIncoming: true}),
         );
       }
     };
 
-    function enqueueFile(path: string | null) {
-      if (path !== null) {
-        pendingPaths.push(path);
-        openNextFile();
-        if (pendingPaths.length > 0) {
-          showToast('A file has arrived. It opens when you finish here.');
-        }
+    function enqueueFile(path: string) {
+      // The inbox also lists a file that the launch or an event has reported.
+      const isOpen = path === lastOpenedPath && isImportOpen();
+      if (isOpen || pendingPaths.includes(path)) {
+        return;
       }
+      pendingPaths.push(path);
+      openNextFile();
+      if (pendingPaths.length > 0) {
+        showToast('A file has arrived. It opens when you finish here.');
+      }
+    }
+
+    async function enqueueLaunchFiles() {
+      const launchPath = await incomingFiles.getLaunchFilePath();
+      if (launchPath !== null) {
+        enqueueFile(launchPath);
+      }
+      (await incomingFiles.listInboxPaths()).forEach(enqueueFile);
     }
 
     // Deferred, so that the caller of a closing sheet navigates first.
     const scheduleNextFile = () =>
       pendingPaths.length > 0 && setTimeout(openNextFile, 0);
 
-    incomingFiles.getLaunchFilePath().then(enqueueFile, showFailure);
+    enqueueLaunchFiles().catch(showFailure);
     const unsubscribers = [
       incomingFiles.addFileListener(enqueueFile),
       store.sub(openSheetsAtom, scheduleNextFile),

@@ -1,5 +1,6 @@
 import {createHomeBuilder} from '../../dev/sample/homeBuilder';
 import {
+  createBackupEntries,
   createCorruptZip,
   createFullRecord,
   createManifest,
@@ -118,7 +119,7 @@ for (const appState of ['running', 'closed']) {
   });
 }
 
-test('a refused file from another app is kept and can be saved to Files', async ({
+test('a refused file from another app leaves the inbox once it is saved to Files', async ({
   app,
 }) => {
   const zip = await createPackage({formatVersion: 2});
@@ -129,8 +130,36 @@ test('a refused file from another app is kept and can be saved to Files', async 
     bytes: zip,
   });
   await app.pressButton('Done');
+  await expect.poll(() => listInboxFiles(app)).toEqual([]);
+});
+
+test('a file that is kept for later opens at the next launch', async ({
+  app,
+}) => {
+  await receiveZip(app, await createPackage());
+  await app.pressButton('Close');
+  await app.expectAccessible();
+  await app.pressButton('Keep for later');
+  await expect(app.getButton('Create home')).toBeVisible();
   await app.launchApp();
+  await expect(app.getHeading('Flat')).toBeVisible();
+});
+
+test('a partly restored backup from another app is deleted only on request', async ({
+  app,
+  page,
+}) => {
+  const otherManifest = createManifest(createFullRecord('Loft'));
+  await receiveZip(
+    app,
+    await createZip(createBackupEntries([manifest, otherManifest])),
+  );
+  await page.getByRole('checkbox', {name: 'Loft'}).click();
+  await app.pressButton('Restore');
+  await app.getHeading('Keep this file?').waitFor();
   expect(await listInboxFiles(app)).toHaveLength(1);
+  await app.pressButton('Delete file');
+  await expect.poll(() => listInboxFiles(app)).toEqual([]);
 });
 
 test('two files from another app are offered one after the other', async ({

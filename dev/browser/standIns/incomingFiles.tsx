@@ -2,8 +2,9 @@ import {createId} from '@/models/ids';
 import type {IncomingFiles} from '@/ports/incomingFiles';
 
 import {files} from './files';
-import {writeFile} from './opfs';
+import {listFilePaths, writeFile} from './opfs';
 
+const INBOX_DIRECTORY = '/Inbox';
 const LAUNCH_PATH_KEY = 'standIn.launchFilePath';
 
 const listeners = new Set<(path: string) => void>();
@@ -14,6 +15,8 @@ sessionStorage.removeItem(LAUNCH_PATH_KEY);
 
 export const incomingFiles: IncomingFiles = {
   getLaunchFilePath: async () => launchFilePath,
+  listInboxPaths: async () =>
+    listFilePaths().filter(path => path.startsWith(`${INBOX_DIRECTORY}/`)),
   addFileListener(listener) {
     listeners.add(listener);
     return () => listeners.delete(listener);
@@ -21,7 +24,7 @@ export const incomingFiles: IncomingFiles = {
 };
 
 async function copyToInbox(file: File): Promise<string> {
-  const directory = `/Inbox/${createId()}`;
+  const directory = `${INBOX_DIRECTORY}/${createId()}`;
   await files.makeDirectory(directory);
   await writeFile(`${directory}/${file.name}`, file);
   return `${directory}/${file.name}`;

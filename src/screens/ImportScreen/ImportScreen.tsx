@@ -1,12 +1,10 @@
 import {useQuery} from '@tanstack/react-query';
-import {useEffect} from 'react';
 import {ActivityIndicator, View} from 'react-native';
 
 import {AppText} from '@/components/AppText';
 import {Screen} from '@/components/Screen';
 import {listHomes} from '@/database/homes';
 import {inspectArchive} from '@/features/handoff/inspectArchive';
-import {discardTemporaryPath} from '@/features/storage/temporaryFiles';
 import {usePalette} from '@/hooks/usePalette';
 import {useServices} from '@/hooks/useServices';
 import {useTransfer} from '@/modals/handoff/useTransfer';
@@ -16,12 +14,14 @@ import type {RouteProps} from '@/navigation/routes';
 import {ImportRefusal} from './sections/ImportRefusal';
 import {PackagePreview} from './sections/PackagePreview';
 import {RestoreList} from './sections/RestoreList';
+import {useSourceFile} from './useSourceFile';
 
-export function ImportScreen({route: {params: file}}: RouteProps<'Import'>) {
-  const {path, isIncoming} = file;
+export function ImportScreen({route: {params}}: RouteProps<'Import'>) {
+  const {path} = params;
   const services = useServices();
   const palette = usePalette();
   const transfer = useTransfer();
+  const file = useSourceFile(params, transfer);
   const {data, error, refetch} = useQuery({
     queryKey: ['inspectArchive', path],
     queryFn: async ({signal}) => ({
@@ -33,15 +33,6 @@ export function ImportScreen({route: {params: file}}: RouteProps<'Import'>) {
     refetchOnWindowFocus: false,
     structuralSharing: false,
   });
-
-  useEffect(
-    () => () => {
-      if (!isIncoming) {
-        discardTemporaryPath(services.files, path);
-      }
-    },
-    [services.files, path, isIncoming],
-  );
 
   // A failed media checksum shows only once the import is running.
   const refusal =

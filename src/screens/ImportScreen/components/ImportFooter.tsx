@@ -1,13 +1,13 @@
+import {Button} from '@/components/Button';
 import {
   TransferFooter,
   type TransferFooterProps,
 } from '@/modals/handoff/TransferFooter';
-import type {RouteParams} from '@/navigation/routes';
 
-import {SaveToFilesButton} from './SaveToFilesButton';
+import type {SourceFile} from '../useSourceFile';
 
 interface ImportFooterProps extends TransferFooterProps {
-  file: RouteParams['Import'];
+  file: SourceFile;
 }
 
 export function ImportFooter({file, ...footerProps}: ImportFooterProps) {
@@ -15,11 +15,12 @@ export function ImportFooter({file, ...footerProps}: ImportFooterProps) {
     <>
       <TransferFooter {...footerProps} />
       {file.isIncoming && (
-        <SaveToFilesButton
-          path={file.path}
+        <Button
+          label="Save to Files"
           variant="plain"
           isCompact
           disabled={footerProps.transfer.isRunning}
+          onPress={file.saveToFiles}
         />
       )}
     </>

@@ -7,13 +7,12 @@ import {Screen} from '@/components/Screen';
 import {useAnnouncement} from '@/hooks/useAnnouncement';
 import {describeFailure} from '@/models/errors';
 import {DamagedPackageError} from '@/models/handoff/DamagedPackageError';
-import type {RouteParams} from '@/navigation/routes';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
 
-import {SaveToFilesButton} from '../components/SaveToFilesButton';
+import type {SourceFile} from '../useSourceFile';
 
 interface ImportRefusalProps {
-  file: RouteParams['Import'];
+  file: SourceFile;
   error: unknown;
   onRetry(): unknown;
 }
@@ -35,7 +34,9 @@ export function ImportRefusal({file, error, onRetry}: ImportRefusalProps) {
       exitButton="close"
       footer={
         <>
-          {file.isIncoming && <SaveToFilesButton path={file.path} />}
+          {file.isIncoming && (
+            <Button label="Save to Files" onPress={file.saveToFiles} />
+          )}
           <Button
             label={isDamaged ? 'Done' : 'Try again'}
             variant="secondary"

@@ -1,9 +1,10 @@
 import type {Transfer} from '@/modals/handoff/useTransfer';
 import type {Home} from '@/models/rows';
-import type {RouteParams} from '@/navigation/routes';
+
+import type {SourceFile} from '../useSourceFile';
 
 export interface ImportSectionProps<Content> {
-  file: RouteParams['Import'];
+  file: SourceFile;
   content: Content;
   storedHomes: Home[];
   transfer: Transfer;

@@ -8,14 +8,10 @@ import {Notice} from '@/components/Notice';
 import {Screen} from '@/components/Screen';
 import {importPackage} from '@/features/handoff/importHomes';
 import type {InspectedPackage} from '@/features/handoff/inspectArchive';
-import {discardTemporaryPath} from '@/features/storage/temporaryFiles';
 import {useCommitWrite} from '@/hooks/useCommitWrite';
-import {useServices} from '@/hooks/useServices';
-import {useToast} from '@/hooks/useToast';
 import {formatCalendarDay, getCalendarDay} from '@/models/calendarDay';
 import {createDistinctName} from '@/models/handoff/homeIdentity';
 import {formatByteCount} from '@/models/handoff/limits';
-import {useAppNavigation} from '@/navigation/useAppNavigation';
 import {useOpenLocation} from '@/navigation/useOpenLocation';
 import type {ProgressOptions} from '@/ports/archive';
 
@@ -28,11 +24,8 @@ export function PackagePreview({
   storedHomes,
   transfer,
 }: ImportSectionProps<InspectedPackage>) {
-  const {files} = useServices();
   const commitWrite = useCommitWrite();
-  const navigation = useAppNavigation();
   const openLocation = useOpenLocation();
-  const {showToast} = useToast();
   const [{record, exportedAt}] = content.homes;
   const {name, preparedBy} = record.home;
   const distinctName = createDistinctName(name, storedHomes);
@@ -41,13 +34,11 @@ export function PackagePreview({
     const home = await commitWrite(services =>
       importPackage(services, content, options),
     );
-    await discardTemporaryPath(files, file.path);
-    showToast(`Imported “${home.name}”`);
-    if (navigation.isFocused()) {
-      // Closed first, so that a changed form under it is in view when it asks to be discarded.
-      navigation.goBack();
-      openLocation(home.id);
-    }
+    await file.finishImport({
+      isComplete: true,
+      message: `Imported “${home.name}”`,
+      showResult: () => openLocation(home.id),
+    });
   }
 
   return (

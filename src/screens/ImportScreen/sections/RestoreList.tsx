@@ -10,10 +10,7 @@ import type {
   InspectedBackup,
   PackagedHome,
 } from '@/features/handoff/inspectArchive';
-import {discardTemporaryPath} from '@/features/storage/temporaryFiles';
 import {useCommitWrite} from '@/hooks/useCommitWrite';
-import {useServices} from '@/hooks/useServices';
-import {useToast} from '@/hooks/useToast';
 import {formatCalendarDay, getCalendarDay} from '@/models/calendarDay';
 import {formatCount} from '@/models/displayText';
 import {findPresentHomes} from '@/models/handoff/homeIdentity';
@@ -31,11 +28,9 @@ export function RestoreList({
   storedHomes,
   transfer,
 }: ImportSectionProps<InspectedBackup>) {
-  const {files} = useServices();
   const commitWrite = useCommitWrite();
   const navigation = useAppNavigation();
   const applyBackupSettings = useApplyBackupSettings();
-  const {showToast} = useToast();
   const [presentHomes] = useState(() =>
     findPresentHomes(
       homes.map(({record}) => record.home),
@@ -59,16 +54,11 @@ export function RestoreList({
       restoreHomes(services, {zip, homes: selectedHomes}, options),
     );
     applyBackupSettings(settings);
-    // Otherwise the file may still be the only copy of the other homes.
-    if (selectedHomes.length === homes.length) {
-      await discardTemporaryPath(files, file.path);
-    }
-    showToast(`Restored ${formatCount(selectedHomes.length, 'home')}`);
-    if (navigation.isFocused()) {
-      // Closed first, so that a changed form under it is in view when it asks to be discarded.
-      navigation.goBack();
-      navigation.reset({routes: [{name: 'Tabs'}]});
-    }
+    await file.finishImport({
+      isComplete: selectedHomes.length === homes.length,
+      message: `Restored ${formatCount(selectedHomes.length, 'home')}`,
+      showResult: () => navigation.reset({routes: [{name: 'Tabs'}]}),
+    });
   }
 
   return (
