@@ -72,6 +72,10 @@ test.each([
     () => createZip(wrapAsFinderDoes(entries)),
   ],
   [
+    'nested wrapping directories',
+    () => createZip(renameEntries(entries, name => `Downloads/Flat/${name}`)),
+  ],
+  [
     'backslashes in entry names',
     () =>
       createZip(

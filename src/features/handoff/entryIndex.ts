@@ -19,6 +19,14 @@ export function foldPath(path: string): string {
   return splitPath(path).join('/').normalize('NFC').toLowerCase();
 }
 
+function isRootFile(segments: string[]): boolean {
+  const fileName = segments.at(-1)?.toLowerCase();
+  return (
+    (fileName === MANIFEST_FILE_NAME || fileName === BACKUP_INDEX_FILE_NAME) &&
+    !segments.includes('__MACOSX')
+  );
+}
+
 export type EntryIndex = ReturnType<typeof createEntryIndex>;
 
 /** Looks up the files of a zip by the paths that a manifest uses for them. */
@@ -29,7 +37,7 @@ export function createEntryIndex(entries: readonly ArchiveEntry[]) {
   );
   const foldedPaths = [...entriesByFoldedPath.keys()];
 
-  /** Case and Unicode form count only between rival entries: unpacking and zipping again can change them. */
+  /** Case and Unicode form count only between entries that differ in nothing else, because unpacking and zipping again can change them. */
   function findEntry(path: string): ArchiveEntry | undefined {
     const candidates = entriesByFoldedPath.get(foldPath(path)) ?? [];
     if (candidates.length <= 1) {
@@ -47,46 +55,37 @@ export function createEntryIndex(entries: readonly ArchiveEntry[]) {
     return exactMatches[0];
   }
 
-  function findKind(directory: string): 'package' | 'backup' | null {
-    if (findEntry(`${directory}/${MANIFEST_FILE_NAME}`)) {
-      return 'package';
-    }
-    return findEntry(`${directory}/${BACKUP_INDEX_FILE_NAME}`)
-      ? 'backup'
-      : null;
+  /** Lists the directories nearest the top of the zip that hold a manifest or a backup index. */
+  function listRootDirectories(): string[] {
+    const directories = entries
+      .map(entry => splitPath(entry.name))
+      .filter(isRootFile)
+      .map(segments => segments.slice(0, -1));
+    const directoriesByDepth = groupByKey(directories, ({length}) => length);
+    const minDepth = Math.min(...directoriesByDepth.keys());
+    const paths = directoriesByDepth
+      .get(minDepth)
+      ?.map(segments => segments.join('/'));
+    return [...new Set(paths)];
   }
 
-  function listRoots(directories: Iterable<string>) {
-    return [...directories].flatMap(directory => {
-      const kind = findKind(directory);
-      return kind ? {kind, directory} : [];
-    });
-  }
-
-  /** Finds the package or backup at the top of the zip, or else inside one wrapping directory. */
-  function findRoot() {
-    const [topRoot] = listRoots(['']);
-    if (topRoot) {
-      return topRoot;
-    }
-    const directories = new Set(
-      entries.flatMap(entry => splitPath(entry.name).slice(0, 1)),
-    );
-    directories.delete('__MACOSX');
-    const [wrappedRoot, ...otherRoots] = listRoots(directories);
-    if (otherRoots.length > 0) {
+  /** Finds the package or backup, inside any number of wrapping directories. */
+  function findRoot(): {kind: 'package' | 'backup'; directory: string} {
+    const [directory, ...otherDirectories] = listRootDirectories();
+    if (otherDirectories.length > 0) {
       throw new DamagedPackageError(
         `It holds several packages but no ${BACKUP_INDEX_FILE_NAME}.`,
       );
     }
-    if (!wrappedRoot) {
+    if (directory === undefined) {
       throw new DamagedPackageError(
         foldedPaths.some(path => path.endsWith(PACKAGE_EXTENSION))
           ? `It is a zip with a package inside. Unzip it in Files, then open the ${PACKAGE_EXTENSION} file.`
           : `It has no ${MANIFEST_FILE_NAME}.`,
       );
     }
-    return wrappedRoot;
+    const manifestEntry = findEntry(`${directory}/${MANIFEST_FILE_NAME}`);
+    return {kind: manifestEntry ? 'package' : 'backup', directory};
   }
 
   return {findEntry, findRoot};
