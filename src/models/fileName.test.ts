@@ -10,7 +10,8 @@ test.each([
   ['.hidden', 'hidden.homesys'],
   ['Mum\n"and" Dad?', 'Mum and Dad.homesys'],
   ['...', 'Hearthpin.homesys'],
-  ['CON', 'Hearthpin.homesys'],
+  ['CON', 'Hearthpin CON.homesys'],
+  ['Aux. building', 'Hearthpin Aux. building.homesys'],
 ])('the title %j gives the file name %j', (title, expectedName) => {
   expect(createFileName(title, '.homesys')).toBe(expectedName);
 });
