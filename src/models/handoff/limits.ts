@@ -1,3 +1,5 @@
+import {filesize} from 'filesize';
+
 import {UserFacingError} from '../errors';
 
 /** A larger package gets a warning. Sizes are decimal, as iOS shows them. */
@@ -18,19 +20,8 @@ export function checkLimit(name: keyof typeof LIMITS, count: number): void {
   }
 }
 
-const BYTE_UNITS = [
-  {name: 'GB', byteCount: 1e9},
-  {name: 'MB', byteCount: 1e6},
-  {name: 'KB', byteCount: 1e3},
-];
-
-/** Rounds to three significant digits. */
 export function formatByteCount(byteCount: number): string {
-  const roundedCount = Number(byteCount.toPrecision(3));
-  const unit = BYTE_UNITS.find(({byteCount}) => roundedCount >= byteCount);
-  return unit
-    ? `${roundedCount / unit.byteCount} ${unit.name}`
-    : `${roundedCount} bytes`;
+  return filesize(byteCount, {round: 1, symbols: {B: 'bytes', kB: 'KB'}});
 }
 
 export function sumByteCounts(files: readonly {byteCount: number}[]): number {
