@@ -1,4 +1,5 @@
-import {cpSync, rmSync} from 'node:fs';
+import {cpSync} from 'node:fs';
+import {rm} from 'node:fs/promises';
 
 import {deleteRow} from '@/database/rowQueries';
 import {addPhotos} from '@/features/photos/addPhotos';
@@ -31,6 +32,9 @@ const manifests = ['Flat', 'Cottage'].map(name =>
   createManifest(createFullRecord(name)),
 );
 
+const packageZip = createZip(createPackageEntries(manifests[0]));
+const backupZip = createZip(createBackupEntries(manifests));
+
 async function addPhoto(phone) {
   const source = {
     path: `${phone.files.temporaryDirectory}/picked`,
@@ -43,14 +47,8 @@ async function addPhoto(phone) {
 }
 
 const OPERATIONS = {
-  import: async (phone, options) =>
-    importZip(
-      phone,
-      await createZip(createPackageEntries(manifests[0])),
-      options,
-    ),
-  restore: async (phone, options) =>
-    importZip(phone, await createZip(createBackupEntries(manifests)), options),
+  import: async (phone, options) => importZip(phone, await packageZip, options),
+  restore: async (phone, options) => importZip(phone, await backupZip, options),
   'handoff export': (phone, options) => exportHome(phone, record.home, options),
   'backup export': (phone, options) => exportAllHomes(phone, options),
   'add photo': addPhoto,
@@ -77,10 +75,21 @@ function cancelOperation({controller, runCall}) {
   return runCall();
 }
 
-/** Runs `operation` on a copy of `template` with `fault` from call `faultIndex` on, then relaunches. */
-async function runWithFault(template, operation, fault, faultIndex) {
+/** Copies the data of `template` to new ports. Their commits skip fsync, which only a power loss needs. */
+function cloneInstallation(template) {
   const ports = createPhonePorts();
   cpSync(template.rootDirectory, ports.rootDirectory, {recursive: true});
+  async function openConnection() {
+    const connection = await ports.sql.openConnection();
+    await connection.executeStatement('PRAGMA synchronous = OFF', []);
+    return connection;
+  }
+  return {...ports, sql: {openConnection}};
+}
+
+/** Runs `operation` on a copy of `template` with `fault` from call `faultIndex` on, then relaunches. */
+async function runWithFault(template, operation, fault, faultIndex) {
+  const ports = cloneInstallation(template);
   const controller = new AbortController();
   let isStarted = false;
   let callCount = 0;
@@ -106,7 +115,7 @@ async function runWithFault(template, operation, fault, faultIndex) {
     fileCount: listStoredFiles(relaunchedPhone).length,
   };
   await relaunchedPhone.db.destroy();
-  rmSync(ports.rootDirectory, {recursive: true});
+  await rm(ports.rootDirectory, {recursive: true});
   return {status, callCount, state, content};
 }
 
@@ -118,25 +127,23 @@ async function expectAllOrNothing(operation, fault) {
   const cleanRun = await runWithFault(template, operation, fault, Infinity);
   expect(cleanRun.status).toBe('fulfilled');
 
-  let failedRunCount = 0;
-  for (let faultIndex = 0; faultIndex < cleanRun.callCount; faultIndex += 1) {
-    const {status, state, content} = await runWithFault(
-      template,
-      operation,
-      fault,
-      faultIndex,
-    );
+  // Each run has its own directory, so the runs can wait for the disk concurrently.
+  const runs = await Promise.all(
+    Array.from({length: cleanRun.callCount}, (_, faultIndex) =>
+      runWithFault(template, operation, fault, faultIndex),
+    ),
+  );
+  for (const [faultIndex, {status, state, content}] of runs.entries()) {
     if (status === 'fulfilled') {
       expect({faultIndex, content}).toEqual({
         faultIndex,
         content: cleanRun.content,
       });
     } else {
-      failedRunCount += 1;
       expect({faultIndex, state}).toEqual({faultIndex, state: stateBefore});
     }
   }
-  expect(failedRunCount).toBeGreaterThan(0);
+  expect(runs.map(run => run.status)).toContain('rejected');
 }
 
 describe.each(Object.keys(FAULTS))(
