@@ -125,6 +125,7 @@ test.describe('a capture whose save fails', () => {
 
   test('leaves no file after Discard', async ({app}) => {
     await app.pressButton('Discard');
+    await app.pressButton('Discard permanently');
     await expect.poll(() => app.listFilePaths()).toEqual([]);
   });
 });

@@ -159,6 +159,7 @@ test('a partly restored backup from another app is deleted only on request', asy
   await app.getHeading('Keep this file?').waitFor();
   expect(await listInboxFiles(app)).toHaveLength(1);
   await app.pressButton('Delete file');
+  await app.pressButton('Delete');
   await expect.poll(() => listInboxFiles(app)).toEqual([]);
 });
 

@@ -2,6 +2,7 @@ import {AppText} from '@/components/AppText';
 import {Button} from '@/components/Button';
 import {Sheet} from '@/components/Sheet';
 import type {CloseSheet} from '@/hooks/usePresentSheet';
+import {useConfirm} from '@/modals/useConfirm';
 
 export type KeepFileChoice = 'save' | 'postpone' | 'delete';
 
@@ -10,6 +11,20 @@ export function KeepFileSheet({
 }: {
   onClose: CloseSheet<KeepFileChoice>;
 }) {
+  const confirmAction = useConfirm();
+
+  async function confirmDeletion() {
+    const isConfirmed = await confirmAction({
+      title: 'Delete this file?',
+      message: 'You cannot undo this.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      onClose('delete');
+    }
+  }
+
   return (
     <Sheet
       title="Keep this file?"
@@ -26,7 +41,7 @@ export function KeepFileSheet({
             label="Delete file"
             variant="plain"
             isCompact
-            onPress={() => onClose('delete')}
+            onPress={confirmDeletion}
           />
         </>
       }>
