@@ -69,7 +69,7 @@ test('acceptance 8: an exported home imports as an editable second home with equ
   ).toEqual([{name: 'Boiler'}, {name: 'New boiler'}]);
 });
 
-test('the summary shows what will travel', async ({app, page}) => {
+test('the summary shows the counts, size and contents', async ({app, page}) => {
   await openFlatSummary(app);
   await expect(page.getByTestId('record-count')).toHaveText([
     'Zones1',
@@ -121,6 +121,19 @@ test('Cancel stops an export and leaves no file', async ({app, page}) => {
   await expect(app.getButton('Export')).toBeEnabled();
   await expect(page.getByRole('alert')).toHaveCount(0);
   expect(await app.listFilePaths()).toEqual([`/data/${photo.filePath}`]);
+});
+
+test('an export offers Cancel while it still reads the home', async ({
+  app,
+  page,
+}) => {
+  await openFlatSummary(app);
+  await app.getButton('Export').waitFor();
+  await page.evaluate(() => {
+    window.hearthpinDev.files.getFileSize = () => new Promise(() => undefined);
+  });
+  await app.pressButton('Export');
+  await expect(app.getButton('Cancel')).toBeVisible();
 });
 
 test('a full disk refuses the export with both sizes', async ({app, page}) => {

@@ -1,6 +1,7 @@
 import {Keyboard} from 'react-native';
 
 import type {ExportResult} from '@/features/handoff/exportHomes';
+import {throwIfCancelled} from '@/features/handoff/progress';
 import {
   type HomeSnapshot,
   takeSnapshots,
@@ -62,12 +63,13 @@ export function useExport(successMessage: string, homeId?: string) {
     ) => Promise<ExportResult>,
   ) {
     Keyboard.dismiss();
-    // A file may have gone missing since the summary was shown.
-    const currentSnapshots = await takeSnapshots(services, homeId);
-    if (!(await confirmMissingMedia(currentSnapshots))) {
-      return;
-    }
     await transfer.runTransfer(async options => {
+      // A file may have gone missing since the summary was shown.
+      const currentSnapshots = await takeSnapshots(services, homeId);
+      throwIfCancelled(options.signal);
+      if (!(await confirmMissingMedia(currentSnapshots))) {
+        return;
+      }
       if ((await shareFile(currentSnapshots, options)) === 'shared') {
         showToast(successMessage);
         // A file from another app may have opened on top in the meantime.
