@@ -39,6 +39,13 @@ test('Subscribe buys the selected plan', async ({app, page}) => {
   await expect(app.getText('Active until 10 Apr 2027')).toBeVisible();
 });
 
+test('the price stays in view at the largest text size', async ({app}) => {
+  await app.setSwitch('textSize', '200%');
+  await app.launchApp();
+  await openPaywall(app);
+  await expect(app.getText(/^\$24\.99 a year, until/)).toBeInViewport();
+});
+
 test('after a purchase the gated action carries on', async ({app}) => {
   await openBoiler(app, createBoilerHome());
   await app.pressButton('Add document');

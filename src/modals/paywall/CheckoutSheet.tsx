@@ -7,7 +7,7 @@ import {Sheet, type SheetProps} from '@/components/Sheet';
 import {usePalette} from '@/hooks/usePalette';
 import type {Billing} from '@/ports/billing';
 
-import {PlanPicker} from './PlanPicker';
+import {PlanPicker, PlanTerms} from './PlanPicker';
 import {type CheckoutFailure, useCheckout} from './useCheckout';
 
 const FAILURE_NOTICES: Record<
@@ -49,6 +49,7 @@ export function CheckoutSheet({
   const footer = (
     <>
       {failure && <Notice {...FAILURE_NOTICES[failure]} />}
+      {selectedPlan && <PlanTerms plan={selectedPlan} />}
       {selectedPlan || isLoadingPlans ? (
         <Button
           label="Subscribe"

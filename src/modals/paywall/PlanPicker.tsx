@@ -11,6 +11,21 @@ const PERIOD_NAMES: Record<Plan['period'], string> = {
   lifetime: 'once',
 };
 
+function formatPrice({price, period}: Plan): string {
+  return `${price} ${PERIOD_NAMES[period]}`;
+}
+
+/** Shown beside Subscribe, because large text can push the plans out of view. */
+export function PlanTerms({plan}: {plan: Plan}) {
+  const renewal =
+    plan.period === 'lifetime' ? '' : ', until you cancel in the App Store';
+  return (
+    <AppText className="text-center text-caption text-muted">
+      {`${formatPrice(plan)}${renewal}.`}
+    </AppText>
+  );
+}
+
 interface PlanPickerProps {
   plans: readonly Plan[];
   selectedPlan: Plan;
@@ -19,33 +34,24 @@ interface PlanPickerProps {
 
 export function PlanPicker({plans, selectedPlan, onSelect}: PlanPickerProps) {
   return (
-    <View className="gap-2 px-5 pt-4">
-      <View
-        role="radiogroup"
-        aria-label="Plan"
-        className="flex-row flex-wrap gap-2">
-        {plans.map(plan => (
-          <Touchable
-            key={plan.id}
-            role="radio"
-            aria-checked={plan === selectedPlan}
-            onPress={() => onSelect(plan.id)}
-            className={mergeClassNames(
-              'min-w-40 max-w-full grow rounded-card border-2 px-4 py-2.5',
-              plan === selectedPlan ? 'border-accent bg-tint' : 'border-line',
-            )}>
-            <AppText className="font-bold">{plan.title}</AppText>
-            <AppText className="text-detail">
-              {plan.price} {PERIOD_NAMES[plan.period]}
-            </AppText>
-          </Touchable>
-        ))}
-      </View>
-      {selectedPlan.period !== 'lifetime' && (
-        <AppText className="text-caption text-muted">
-          Renews until you cancel it in the App Store.
-        </AppText>
-      )}
+    <View
+      role="radiogroup"
+      aria-label="Plan"
+      className="flex-row flex-wrap gap-2 px-5 pt-4">
+      {plans.map(plan => (
+        <Touchable
+          key={plan.id}
+          role="radio"
+          aria-checked={plan === selectedPlan}
+          onPress={() => onSelect(plan.id)}
+          className={mergeClassNames(
+            'min-w-40 max-w-full grow rounded-card border-2 px-4 py-2.5',
+            plan === selectedPlan ? 'border-accent bg-tint' : 'border-line',
+          )}>
+          <AppText className="font-bold">{plan.title}</AppText>
+          <AppText className="text-detail">{formatPrice(plan)}</AppText>
+        </Touchable>
+      ))}
     </View>
   );
 }

@@ -15,6 +15,11 @@ export type CheckoutFailure = BillingFailureCode | 'nothing_to_restore';
 type CheckoutAction = 'purchase' | 'restore';
 type CheckoutResponse = Entitlement | 'nothing_to_restore';
 
+async function loadPlans(billing: Billing) {
+  const plans = await billing.getPlans();
+  return plans.length > 0 ? plans : 'unavailable';
+}
+
 /** Loads the plans, and runs one purchase or restore at a time. */
 export function useCheckout(billing: Billing) {
   const setEntitlement = useSetAtom(entitlementAtom);
@@ -23,7 +28,7 @@ export function useCheckout(billing: Billing) {
   const [actionFailure, setActionFailure] = useState<CheckoutFailure>();
   const {data, isFetching, refetch} = useQuery({
     queryKey: ['billingPlans'],
-    queryFn: () => settleBillingRequest(billing.getPlans()),
+    queryFn: () => settleBillingRequest(loadPlans(billing)),
     gcTime: 0,
   });
   const plansFailure =
