@@ -9,8 +9,14 @@ export function useDeviceBackup() {
   const [choice, setChoice] = useAtom(deviceBackupChoiceAtom);
 
   async function setDeviceBackupEnabled(isEnabled: boolean) {
-    await files.setDeviceBackupEnabled(isEnabled);
+    // Set first: a native Switch reverts unless its value changes in the same render.
     setChoice(isEnabled ? 'included' : 'excluded');
+    try {
+      await files.setDeviceBackupEnabled(isEnabled);
+    } catch (error) {
+      setChoice(choice);
+      throw error;
+    }
   }
 
   return {choice, setDeviceBackupEnabled};
