@@ -49,7 +49,7 @@ async function readHomeRecord(
 ): Promise<HomeRecord> {
   const rowsByTable = new Map<HomeTableName, AnyRow[]>();
   for (const table of HOME_TABLE_NAMES) {
-    // Insertion order breaks ties in lists, so it travels too.
+    // Insertion order breaks ties in lists, so an export preserves it.
     const {rows} = await sql<AnyRow>`
       SELECT * FROM ${sql.table(table)}
       WHERE ${createHomeFilter(table, home.id)} ORDER BY rowid`.execute(

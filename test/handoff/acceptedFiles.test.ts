@@ -33,7 +33,7 @@ async function readImportResult(zip) {
   };
 }
 
-function wrapAsFinderDoes(innerEntries) {
+function addFinderWrapper(innerEntries) {
   return [
     ['__MACOSX/Квартира/._manifest.json', 'attributes'],
     ['Квартира/.DS_Store', 'view options'],
@@ -69,7 +69,7 @@ test.each([
   ['entries in reverse order', () => createZip(entries.toReversed())],
   [
     'a wrapping directory from macOS',
-    () => createZip(wrapAsFinderDoes(entries)),
+    () => createZip(addFinderWrapper(entries)),
   ],
   [
     'nested wrapping directories',
@@ -108,7 +108,7 @@ test.each([
 test('a backup in a wrapping directory restores like a plain one', async () => {
   const backupEntries = createBackupEntries([manifest]);
   expect(
-    await readImportResult(createZip(wrapAsFinderDoes(backupEntries))),
+    await readImportResult(createZip(addFinderWrapper(backupEntries))),
   ).toEqual(await readImportResult(createZip(backupEntries)));
 });
 

@@ -27,7 +27,7 @@ async function openSender(homes) {
   return phone;
 }
 
-async function handOver(home) {
+async function transferHome(home) {
   const sender = await openSender([home]);
   const recipient = await openPhone();
   await importZip(
@@ -44,7 +44,7 @@ const clearReminders = record => ({
 
 test('a handoff keeps every field, link and file byte of a random home', async () => {
   const property = fc.asyncProperty(homeArbitrary, async home => {
-    const {sender, recipient} = await handOver(home);
+    const {sender, recipient} = await transferHome(home);
     const [original] = await readComparableHomes(sender);
     expect(await readComparableHomes(recipient)).toEqual([
       {
@@ -58,7 +58,7 @@ test('a handoff keeps every field, link and file byte of a random home', async (
 
 test('a handoff keeps no id or file name of a random home', async () => {
   const property = fc.asyncProperty(homeArbitrary, async home => {
-    const {recipient} = await handOver(home);
+    const {recipient} = await transferHome(home);
     const importedJson = JSON.stringify(await readHomeRecords(recipient.db));
     const oldIds = JSON.stringify(home.record).match(UUID_PATTERN);
     expect(oldIds.filter(id => importedJson.includes(id))).toEqual([]);

@@ -22,7 +22,10 @@ export function TransferFooter({
   return (
     <>
       {transfer.error !== null && (
-        <ScrollView className="max-h-60" alwaysBounceVertical={false}>
+        <ScrollView
+          tabIndex={0}
+          className="max-h-60"
+          alwaysBounceVertical={false}>
           <Notice tone="danger" message={describeFailure(transfer.error)} />
         </ScrollView>
       )}

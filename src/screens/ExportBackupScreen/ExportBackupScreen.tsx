@@ -29,7 +29,7 @@ function BackupSummary({snapshots}: {snapshots: HomeSnapshot[]}) {
     <View className="gap-4 px-5 py-2">
       <Notice
         title="Keep this file for yourself"
-        message="It holds every home below, with costs and serial numbers. To give one home to someone, open it and choose Export handoff."
+        message="It holds every home below, with costs and serial numbers. To give someone a single home, use Export handoff on that home."
       />
       <LargeFileNotice byteCount={byteCount} direction="export" />
       <AppText role="heading" aria-level={2} className="text-heading font-bold">
