@@ -20,7 +20,7 @@ import {requireFreeSpace} from './freeSpace';
 import type {InspectedPackage, PackagedHome} from './inspectArchive';
 import {processItems, scaleProgress, throwIfCancelled} from './progress';
 
-export type ImportPorts = RecordStorage & ArchivePorts;
+type ImportPorts = RecordStorage & ArchivePorts;
 
 interface HomeCopy {
   record: HomeRecord;

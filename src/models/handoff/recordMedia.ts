@@ -17,7 +17,7 @@ export interface MediaReference {
   description: string;
 }
 
-export interface MediaTransfer {
+interface MediaTransfer {
   sourcePath: string;
   targetPath: string;
 }

@@ -14,6 +14,7 @@ import {IconTile} from '@/components/IconTile';
 import {ListRow} from '@/components/ListRow';
 import {Notice} from '@/components/Notice';
 import {Screen} from '@/components/Screen';
+import {LIST_DRAW_DISTANCE} from '@/constant/lists';
 import {exportBackup} from '@/features/handoff/exportHomes';
 import type {HomeSnapshot} from '@/features/handoff/takeSnapshots';
 import {useServices} from '@/hooks/useServices';
@@ -84,6 +85,7 @@ export function ExportBackupScreen() {
         />
       }>
       <FlashList
+        drawDistance={LIST_DRAW_DISTANCE}
         data={snapshots}
         keyExtractor={({record}) => record.home.id}
         ListHeaderComponent={<BackupSummary snapshots={snapshots} />}

@@ -5,6 +5,7 @@ import {View} from 'react-native';
 import {AppText} from '@/components/AppText';
 import {LargeFileNotice} from '@/components/handoff/LargeFileNotice';
 import {Screen} from '@/components/Screen';
+import {LIST_DRAW_DISTANCE} from '@/constant/lists';
 import {restoreHomes} from '@/features/handoff/importHomes';
 import type {
   InspectedBackup,
@@ -77,6 +78,7 @@ export function RestoreList({
         />
       }>
       <FlashList
+        drawDistance={LIST_DRAW_DISTANCE}
         data={homes}
         ListHeaderComponent={
           <View className="gap-2 px-5 py-2">

@@ -3,6 +3,7 @@ import {useState} from 'react';
 
 import {Button} from '@/components/Button';
 import {Screen} from '@/components/Screen';
+import {LIST_DRAW_DISTANCE} from '@/constant/lists';
 import type {ObjectDetail} from '@/database/objects/objectDetail';
 import type {ServiceEntry} from '@/models/rows';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
@@ -41,6 +42,7 @@ export function ObjectDetailView({detail}: {detail: ObjectDetail}) {
         />
       }>
       <FlashList
+        drawDistance={LIST_DRAW_DISTANCE}
         data={detail.serviceEntries}
         renderItem={renderServiceEntry}
         keyExtractor={entry => entry.id}
