@@ -1,4 +1,4 @@
-import {useEffect, useRef} from 'react';
+import {type RefObject, useEffect, useRef} from 'react';
 import {
   Keyboard,
   ScrollView,
@@ -6,15 +6,24 @@ import {
   TextInput,
 } from 'react-native';
 
-/** Leaves room for the hint or error below a field. */
+/** Leaves room for the hint below a field. */
 const BOTTOM_MARGIN = 36;
+
+interface KeyboardScrollViewProps extends ScrollViewProps {
+  ref?: RefObject<ScrollView | null>;
+}
 
 /**
  * Scrolls the focused field into view once the keyboard has shrunk this view.
  * iOS does that itself only for single-line fields, and before the view shrinks.
  */
-export function KeyboardScrollView(props: Omit<ScrollViewProps, 'onScroll'>) {
-  const scrollRef = useRef<ScrollView>(null);
+export function KeyboardScrollView({
+  ref,
+  onScroll,
+  ...props
+}: KeyboardScrollViewProps) {
+  const defaultRef = useRef<ScrollView>(null);
+  const scrollRef = ref ?? defaultRef;
   const scrollOffset = useRef(0);
 
   useEffect(() => {
@@ -38,7 +47,7 @@ export function KeyboardScrollView(props: Omit<ScrollViewProps, 'onScroll'>) {
       revealFocusedInput,
     );
     return () => subscription.remove();
-  }, []);
+  }, [scrollRef]);
 
   return (
     <ScrollView
@@ -47,6 +56,7 @@ export function KeyboardScrollView(props: Omit<ScrollViewProps, 'onScroll'>) {
       scrollEventThrottle={16}
       onScroll={event => {
         scrollOffset.current = event.nativeEvent.contentOffset.y;
+        onScroll?.(event);
       }}
       {...props}
     />

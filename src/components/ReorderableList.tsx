@@ -1,9 +1,10 @@
 import {type ReactNode, useState} from 'react';
-import {AccessibilityInfo, ScrollView, View} from 'react-native';
+import {AccessibilityInfo, View} from 'react-native';
 
 import {useToast} from '@/hooks/useToast';
 import {type Move, moveItem} from '@/models/reorder';
 
+import {KeyboardScrollView} from './KeyboardScrollView';
 import {ReorderableRow} from './reorder/ReorderableRow';
 import {useOptimisticOrder} from './reorder/useOptimisticOrder';
 import {useRowDrag} from './reorder/useRowDrag';
@@ -59,9 +60,8 @@ export function ReorderableList<Item extends {id: string}>({
   }
 
   return (
-    <ScrollView
+    <KeyboardScrollView
       ref={rowDrag.scrollViewRef}
-      keyboardShouldPersistTaps="handled"
       {...rowDrag.scrollViewProps}>
       <View
         onLayout={event =>
@@ -87,6 +87,6 @@ export function ReorderableList<Item extends {id: string}>({
         </ReorderableRow>
       ))}
       {footer}
-    </ScrollView>
+    </KeyboardScrollView>
   );
 }
