@@ -2,6 +2,7 @@ import RNFS from 'react-native-fs';
 
 import type {FileSystem} from '@/ports/files';
 
+import {decodeBase64Text, encodeBase64Text} from './base64Text';
 import {convertPathToFileUrl} from './fileUrl';
 import {hasErrorCode} from './hasErrorCode';
 
@@ -29,9 +30,13 @@ export const files: FileSystem = {
     const stats = await RNFS.stat(path);
     return stats.isFile() ? stats.size : null;
   },
-  readText: path => RNFS.readFile(path, 'utf8'),
-  // `async` turns the encoder's synchronous error into a rejection.
-  writeText: async (path, text) => RNFS.writeFile(path, text, 'utf8'),
+  // The library's 'utf8' mode converts each character in JavaScript, which takes seconds for a large manifest.
+  async readText(path) {
+    return decodeBase64Text(await RNFS.readFile(path, 'base64'));
+  },
+  async writeText(path, text) {
+    await RNFS.writeFile(path, encodeBase64Text(text), 'base64');
+  },
   copyFile: (sourcePath, targetPath) => RNFS.copyFile(sourcePath, targetPath),
   moveFile: (sourcePath, targetPath) => RNFS.moveFile(sourcePath, targetPath),
   async removePath(path) {
