@@ -36,3 +36,24 @@ test.each([
 ])('%j splits into %j', (text, expected) => {
   expect(splitItemLines(text)).toEqual(expected);
 });
+
+test.each(['- ', '\t•\t', '- [ ] ', '* [x] ', '1. ', '12) '])(
+  'pasted lines lose the list marker %j',
+  marker => {
+    expect(splitItemLines(`${marker}One\n${marker}Two`)).toEqual([
+      'One',
+      'Two',
+    ]);
+  },
+);
+
+test.each(['-5 °C: drain the tap', '1.5 bar', '2 valves'])(
+  'the pasted line %j has no list marker',
+  line => {
+    expect(splitItemLines(`One\n${line}`)).toEqual(['One', line]);
+  },
+);
+
+test('a typed line keeps its leading number', () => {
+  expect(splitItemLines('1. floor valve')).toEqual(['1. floor valve']);
+});

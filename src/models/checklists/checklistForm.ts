@@ -4,6 +4,9 @@ import {idSchema, requireText, textSchema} from '../fields';
 import {createId} from '../ids';
 import type {HomeObject} from '../rows';
 
+/** Leading bullets, numbers and checkboxes, as in `- [ ] ` or `2. `. */
+const LIST_MARKERS = /^\s*(?:(?:[-–*•◦⁃☐]|\d{1,3}[.)]|\[[ xX]\])\s+)+/;
+
 const itemDraftSchema = z.object({
   // useFieldArray overwrites a property named `id`.
   itemId: idSchema,
@@ -37,7 +40,10 @@ export function createItemDraft(text = ''): ItemDraft {
   return {itemId: createId(), text, object: null};
 }
 
-/** Splits pasted text into one line for each item. Blank lines between items are skipped. */
+/** Splits pasted text into one line for each item, without blank lines or list markers. A single line is unchanged. */
 export function splitItemLines(text: string): string[] {
-  return text.split(/[\r\n\u2028\u2029]\s*/);
+  const lines = text.split(/[\r\n\u2028\u2029]\s*/);
+  return lines.length === 1
+    ? lines
+    : lines.map(line => line.replace(LIST_MARKERS, ''));
 }
