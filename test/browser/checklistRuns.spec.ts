@@ -23,6 +23,16 @@ test('an unfinished run is resumed after a relaunch', async ({app, page}) => {
   await app.expectAccessible();
 });
 
+test('a run resumed months later shows when it started', async ({
+  app,
+  page,
+}) => {
+  await app.pressButton('Go back');
+  await page.clock.setSystemTime('2027-06-01T12:00:00Z');
+  await app.pressButton('Resume: Leaving');
+  await expect(app.getText(/^Started 8 Jan 2027/)).toBeVisible();
+});
+
 test('a fully ticked run finishes without a question', async ({app, page}) => {
   await tickItem(page, 'Water');
   await app.pressButton('Finish');

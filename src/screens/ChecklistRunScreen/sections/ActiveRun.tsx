@@ -2,6 +2,7 @@ import {FlashList} from '@shopify/flash-list';
 import Trash from 'lucide-react-native/icons/trash';
 import {View} from 'react-native';
 
+import {AppText} from '@/components/AppText';
 import {Button} from '@/components/Button';
 import {IconButton} from '@/components/IconButton';
 import {ProgressBar} from '@/components/ProgressBar';
@@ -15,6 +16,7 @@ import {deleteRow} from '@/database/rowQueries';
 import {useCommitWrite} from '@/hooks/useCommitWrite';
 import {useToast} from '@/hooks/useToast';
 import {useConfirm} from '@/modals/useConfirm';
+import {formatInstant} from '@/models/calendarDay';
 import {
   countCheckedItems,
   formatRunProgress,
@@ -72,11 +74,14 @@ export function ActiveRun({checklist, items, run}: RunDetails) {
         <IconButton label="Discard run" icon={Trash} onPress={handleDiscard} />
       }
       footer={<Button label="Finish" onPress={handleFinish} />}>
-      <View className="px-5 pb-3">
+      <View className="gap-2 px-5 pb-2">
         <ProgressBar
           label={formatRunProgress(runItems)}
           fraction={checkedCount / Math.max(items.length, 1)}
         />
+        <AppText className="text-caption text-muted">
+          Started {formatInstant(run.startedAt)}
+        </AppText>
       </View>
       <FlashList
         data={items}
