@@ -55,7 +55,7 @@ function drawRuler(pageSize: Size): string {
   const left = (pageSize.width - length) / 2;
   const bottom = pageSize.height - PAGE_MARGIN;
   const caption = {
-    lines: [`${RULER_MILLIMETRES} mm`],
+    lines: [`${RULER_MILLIMETRES} mm at actual size`],
     fontSize: FOOTER_FONT_SIZE,
   };
   return `<path d="M${left} ${bottom - 5}v5h${length}v-5" fill="none" stroke="black" stroke-width="0.5"/>
