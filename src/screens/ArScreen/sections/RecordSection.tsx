@@ -62,7 +62,8 @@ export function RecordSection({
   useUnsavedChangesGuard(draft.hasChanges);
 
   const placeLabel = useAction(async (point: Point) => {
-    if (!draft.selectedObject) {
+    // A label placed during a save would be shown but not stored.
+    if (!draft.selectedObject || isSaving) {
       return;
     }
     const transform = await session.getController().raycastSurface(point);
