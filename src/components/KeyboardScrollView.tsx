@@ -52,6 +52,7 @@ export function KeyboardScrollView({
   return (
     <ScrollView
       ref={scrollRef}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
       onScroll={event => {
