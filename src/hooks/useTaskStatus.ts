@@ -21,7 +21,7 @@ export function useTaskStatus() {
   const {showToast} = useToast();
   const [isLocked, setIsLocked] = useAtom(isStatusLockedAtom);
 
-  async function commitWithLock<Result>(
+  async function commitStatusChange<Result>(
     writeData: (services: Services) => Promise<Result>,
   ) {
     setIsLocked(true);
@@ -32,8 +32,8 @@ export function useTaskStatus() {
     }
   }
 
-  async function markComplete(task: Task) {
-    const updatedTask = await commitWithLock(({db, clock}) =>
+  async function markTaskComplete(task: Task) {
+    const updatedTask = await commitStatusChange(({db, clock}) =>
       completeTask(db, task, getCalendarDay(clock.getNow())),
     );
     if (updatedTask) {
@@ -42,10 +42,10 @@ export function useTaskStatus() {
   }
 
   function reopenTask(task: Task) {
-    return commitWithLock(({db}) =>
+    return commitStatusChange(({db}) =>
       updateRow(db, 'tasks', task.id, {status: 'open'}),
     );
   }
 
-  return {markComplete, reopenTask, isLocked};
+  return {markTaskComplete, reopenTask, isLocked};
 }

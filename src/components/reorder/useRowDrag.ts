@@ -42,7 +42,7 @@ export function useRowDrag(
   });
   useEffect(() => () => cancelAnimationFrame(frameId.current), []);
 
-  function scrollBy(distance: number) {
+  function scrollListBy(distance: number) {
     const maxScrollY = layout.contentHeight - layout.viewportHeight;
     if (distance !== 0 && maxScrollY > 0) {
       layout.scrollY = clamp(layout.scrollY + distance, 0, maxScrollY);
@@ -81,7 +81,7 @@ export function useRowDrag(
     function handleFrame() {
       const y = startY + translation;
       const edgeDistance = translation < 0 ? y : layout.viewportHeight - y;
-      scrollBy(Math.sign(translation) * getScrollStep(edgeDistance));
+      scrollListBy(Math.sign(translation) * getScrollStep(edgeDistance));
       positionRow();
       frameId.current = requestAnimationFrame(handleFrame);
     }
@@ -107,7 +107,7 @@ export function useRowDrag(
     scrollEnabled: drag === null,
     scrollEventThrottle: 16,
     onScroll(event) {
-      // During a drag, scroll events lag behind the position set by scrollBy.
+      // During a drag, scroll events lag behind the position set by scrollListBy.
       if (drag === null) {
         layout.scrollY = event.nativeEvent.contentOffset.y;
       }

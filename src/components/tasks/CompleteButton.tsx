@@ -4,7 +4,7 @@ import type {Task} from '@/models/rows';
 
 /** Separate from its row, so that the shared lock re-renders only the buttons. */
 export function CompleteButton({task}: {task: Task}) {
-  const {markComplete, isLocked} = useTaskStatus();
+  const {markTaskComplete, isLocked} = useTaskStatus();
   return (
     <Button
       label="Complete"
@@ -14,7 +14,7 @@ export function CompleteButton({task}: {task: Task}) {
       disabled={isLocked}
       // The lock is brief: dimming every row's button would look like a flicker.
       className="ml-1 mr-2 opacity-100"
-      onPress={() => markComplete(task)}
+      onPress={() => markTaskComplete(task)}
     />
   );
 }

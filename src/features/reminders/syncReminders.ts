@@ -26,7 +26,7 @@ function createReminder(task: ReminderTask): Reminder {
   };
 }
 
-async function scheduleUnlessPast(
+async function scheduleFutureReminder(
   {reminders, clock}: ReminderPorts,
   reminder: Reminder,
 ) {
@@ -55,7 +55,7 @@ async function replaceReminders(
       staleIds.map(id => reminders.cancelReminder(id)),
     )),
     ...(await Promise.allSettled(
-      tasks.map(task => scheduleUnlessPast(ports, createReminder(task))),
+      tasks.map(task => scheduleFutureReminder(ports, createReminder(task))),
     )),
   ];
   const failure = results.find(result => result.status === 'rejected');

@@ -36,8 +36,11 @@ export function ArScreen({route, navigation}: RouteProps<'Ar'>) {
   }
 
   if (failure) {
-    const recover = failure === 'mapUnreadable' ? startScan : clearFailure;
-    return <PromptSection zone={zone} name={failure} onAction={recover} />;
+    const restartSession =
+      failure === 'mapUnreadable' ? startScan : clearFailure;
+    return (
+      <PromptSection zone={zone} name={failure} onAction={restartSession} />
+    );
   }
   if (mode !== 'view') {
     return (

@@ -28,7 +28,7 @@ interface FloatingLabelsProps {
 }
 
 /** A transform moves a view without a layout pass. */
-function translateTo({x, y}: Point) {
+function createTranslationStyle({x, y}: Point) {
   return {transform: [{translateX: x}, {translateY: y}]};
 }
 
@@ -57,7 +57,7 @@ export function FloatingLabels({
           key={object.id}
           testID="ar-dot"
           className="absolute -left-3 -top-3 h-6 w-6 items-center justify-center"
-          style={translateTo(dot)}>
+          style={createTranslationStyle(dot)}>
           <AnchorDot hasTag={tag !== null} />
         </View>
       ))}
@@ -67,7 +67,7 @@ export function FloatingLabels({
           className="absolute left-0 top-0"
           style={[
             {maxWidth: getMaxTagWidth(viewSize)},
-            tag ? translateTo(tag) : {opacity: 0},
+            tag ? createTranslationStyle(tag) : {opacity: 0},
           ]}
           onLayout={({nativeEvent: {layout}}) =>
             setTagSizes(sizes => ({...sizes, [object.id]: layout}))

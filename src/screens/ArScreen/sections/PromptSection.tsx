@@ -54,11 +54,9 @@ const PROMPTS = {
   },
 };
 
-export type PromptName = keyof typeof PROMPTS;
-
 interface PromptSectionProps {
   zone: Zone;
-  name: PromptName;
+  name: keyof typeof PROMPTS;
   onAction(): unknown;
   children?: ReactNode;
 }

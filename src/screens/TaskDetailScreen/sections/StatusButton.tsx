@@ -5,13 +5,13 @@ import {useTaskStatus} from '@/hooks/useTaskStatus';
 import type {Task} from '@/models/rows';
 
 export function StatusButton({task}: {task: Task}) {
-  const {markComplete, reopenTask, isLocked} = useTaskStatus();
+  const {markTaskComplete, reopenTask, isLocked} = useTaskStatus();
   return task.status === 'open' ? (
     <Button
       label="Complete"
       icon={Check}
       disabled={isLocked}
-      onPress={() => markComplete(task)}
+      onPress={() => markTaskComplete(task)}
     />
   ) : (
     <Button
