@@ -9,6 +9,7 @@ import {IconButton} from '@/components/IconButton';
 import {Screen} from '@/components/Screen';
 import {SectionHeader} from '@/components/SectionHeader';
 import {UnavailableScreen} from '@/components/UnavailableScreen';
+import {LIST_DRAW_DISTANCE} from '@/constant/lists';
 import {findChecklistDetails} from '@/database/checklistRuns';
 import {deleteRow} from '@/database/rowQueries';
 import {useCommitWrite} from '@/hooks/useCommitWrite';
@@ -80,6 +81,7 @@ export function ChecklistDetailScreen({
       }>
       <FlashList
         data={finishedRuns}
+        drawDistance={LIST_DRAW_DISTANCE}
         keyExtractor={run => run.id}
         maintainVisibleContentPosition={{disabled: true}}
         renderItem={({item: run}) => (

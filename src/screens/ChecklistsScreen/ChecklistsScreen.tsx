@@ -6,6 +6,7 @@ import {Button} from '@/components/Button';
 import {EmptyState} from '@/components/EmptyState';
 import {Screen} from '@/components/Screen';
 import {NoHomeState} from '@/components/NoHomeState';
+import {LIST_DRAW_DISTANCE} from '@/constant/lists';
 import {listChecklists} from '@/database/checklists';
 import {useDatabaseQuery} from '@/hooks/useDatabaseQuery';
 import {getVisibleHomeName, useHomeNames} from '@/hooks/useHomeNames';
@@ -45,6 +46,7 @@ export function ChecklistsScreen() {
       ) : (
         <FlashList
           data={checklists}
+          drawDistance={LIST_DRAW_DISTANCE}
           keyExtractor={checklist => checklist.id}
           // Otherwise a new checklist that sorts first would be added above the viewport.
           maintainVisibleContentPosition={{disabled: true}}

@@ -2,6 +2,7 @@ import {FlashList} from '@shopify/flash-list';
 
 import {ObjectRow} from '@/components/ObjectRow';
 import {Sheet} from '@/components/Sheet';
+import {LIST_DRAW_DISTANCE} from '@/constant/lists';
 import type {CloseSheet} from '@/hooks/usePresentSheet';
 import type {ArLabel} from '@/models/ar/labels';
 import type {HomeObject} from '@/models/rows';
@@ -22,6 +23,7 @@ export function ObjectChoiceSheet({
     <Sheet title="Choose an object" isFullHeight onDismiss={closeSheet}>
       <FlashList
         data={objects}
+        drawDistance={LIST_DRAW_DISTANCE}
         keyExtractor={object => object.id}
         renderItem={({item: object}) => (
           <ObjectRow

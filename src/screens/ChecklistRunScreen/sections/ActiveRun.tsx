@@ -7,6 +7,7 @@ import {Button} from '@/components/Button';
 import {IconButton} from '@/components/IconButton';
 import {ProgressBar} from '@/components/ProgressBar';
 import {Screen} from '@/components/Screen';
+import {LIST_DRAW_DISTANCE} from '@/constant/lists';
 import {
   finishRun,
   type RunDetails,
@@ -85,6 +86,7 @@ export function ActiveRun({checklist, items, run}: RunDetails) {
       </View>
       <FlashList
         data={items}
+        drawDistance={LIST_DRAW_DISTANCE}
         extraData={run.checkedItemIds}
         keyExtractor={item => item.id}
         renderItem={({item}) => (

@@ -7,6 +7,7 @@ import {type Choice, ChoiceChips} from '@/components/ChoiceChips';
 import {EmptyState} from '@/components/EmptyState';
 import {SectionHeader} from '@/components/SectionHeader';
 import {TaskRow} from '@/components/tasks/TaskRow';
+import {LIST_DRAW_DISTANCE} from '@/constant/lists';
 import type {TaskSummary} from '@/database/tasks';
 import {useToday} from '@/hooks/useClockValue';
 import {getVisibleHomeName, type HomeNames} from '@/hooks/useHomeNames';
@@ -85,6 +86,7 @@ export function TaskList({
   return (
     <FlashList
       data={entries}
+      drawDistance={LIST_DRAW_DISTANCE}
       renderItem={renderEntry}
       keyExtractor={entry => (typeof entry === 'string' ? entry : entry.id)}
       getItemType={entry => typeof entry}
