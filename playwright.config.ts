@@ -11,7 +11,7 @@ export default defineConfig({
   testMatch: '**/*.spec.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: '75%',
+  workers: '100%',
   timeout: 120_000,
   expect: {timeout: 20_000},
   reporter: 'list',
