@@ -22,6 +22,11 @@ body {
   background-color: white !important;
 }
 
+/* react-native-web ignores maxFontSizeMultiplier. */
+#phone [data-testid='screen-title'] {
+  font-size: min(1.25rem, 28px);
+}
+
 #phone textarea {
   field-sizing: content;
 }

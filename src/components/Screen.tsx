@@ -11,6 +11,9 @@ import {IconButton} from './IconButton';
 import {KeyboardSafeView} from './KeyboardSafeView';
 import {KeyboardScrollView} from './KeyboardScrollView';
 
+/** As in the system's navigation bar, the title grows less than other text, so that it fits. */
+const MAX_TITLE_SCALE = 1.4;
+
 export interface ScreenProps {
   title: string;
   /** `none` is for the root screen of a tab. */
@@ -54,6 +57,8 @@ export function Screen({
               <AppText
                 role="heading"
                 aria-level={1}
+                maxFontSizeMultiplier={MAX_TITLE_SCALE}
+                testID="screen-title"
                 numberOfLines={1}
                 className="text-title font-bold">
                 {title}
