@@ -18,7 +18,7 @@ import {stageHome, type StagingPorts} from './stageHome';
 import type {HomeSnapshot} from './takeSnapshots';
 import {verifyZip} from './verifyZip';
 
-export interface ExportPorts extends ArchivePorts, StagingPorts {
+interface ExportPorts extends ArchivePorts, StagingPorts {
   sharing: Pick<Sharing, 'shareFile'>;
 }
 
