@@ -153,6 +153,27 @@ test.describe('a zone with two photos', () => {
     await expect(app.getButton('Photo 2 of 2, 1 pin and 1 area')).toBeVisible();
   });
 
+  test('a replacement capture survives a full disk and is saved on retry', async ({
+    app,
+  }) => {
+    await app.pressButton('Options for photo 1');
+    await app.pressButton('Replace photo');
+    await app.pressButton('Take photo');
+    await app.pressButton('Shutter');
+    await expect(app.getButton('Use photo')).toBeEnabled();
+    await app.setSwitch('disk', 'full');
+    await app.pressButton('Use photo');
+    await expect(app.getHeading('The photo was not replaced')).toBeVisible();
+    await app.setSwitch('disk', 'normal');
+    await app.pressButton('Try again');
+    await app.pressButton('Replace photo');
+    await expect
+      .poll(() =>
+        app.executeSql('SELECT height FROM photos ORDER BY sortIndex'),
+      )
+      .toEqual([{height: 2048}, {height: 800}]);
+  });
+
   test('deleting a photo counts its pins and areas, and keeps their objects', async ({
     app,
   }) => {

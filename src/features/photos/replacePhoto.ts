@@ -21,7 +21,7 @@ export interface ReplacementPicture extends Size {
   path: string;
 }
 
-/** Encodes `source` exactly as it will be stored, so that marks are adjusted on the final picture. Removes `source`. */
+/** Encodes `source` exactly as it will be stored, so that marks are adjusted on the final picture. */
 export async function prepareReplacement(
   {files, images}: Pick<Ports, 'files' | 'images'>,
   source: Pick<PickedFile, 'path' | 'name'>,
@@ -30,8 +30,9 @@ export async function prepareReplacement(
   try {
     await files.makeDirectory(files.temporaryDirectory);
     return {path, ...(await encodePicture(images, source, path))};
-  } finally {
-    await discardTemporaryPath(files, source.path);
+  } catch (error) {
+    await discardTemporaryPath(files, path);
+    throw error;
   }
 }
 

@@ -6,8 +6,10 @@ import {EmptyState} from '@/components/EmptyState';
 import {Screen} from '@/components/Screen';
 import {UnavailableScreen} from '@/components/UnavailableScreen';
 import {findPhotoMarks} from '@/database/marks/editorQueries';
+import {UnreadablePictureError} from '@/features/photos/encodePicture';
 import {useDatabaseQuery} from '@/hooks/useDatabaseQuery';
 import {usePalette} from '@/hooks/usePalette';
+import {describeFailure} from '@/models/errors';
 import type {RouteProps} from '@/navigation/routes';
 
 import {useReplacementPicture} from './hooks/useReplacementPicture';
@@ -19,7 +21,7 @@ export function ReplacePhotoScreen({
 }: RouteProps<'ReplacePhoto'>) {
   const {photoId, sourcePath, sourceName} = route.params;
   const palette = usePalette();
-  const {picture, failureMessage} = useReplacementPicture(
+  const {picture, error, retryEncoding} = useReplacementPicture(
     sourcePath,
     sourceName,
   );
@@ -40,7 +42,7 @@ export function ReplacePhotoScreen({
   }
   return (
     <Screen title="New photo" exitButton="close">
-      {failureMessage === undefined ? (
+      {error === undefined ? (
         <ActivityIndicator
           aria-label="Preparing the photo"
           color={palette.muted}
@@ -50,8 +52,15 @@ export function ReplacePhotoScreen({
         <EmptyState
           icon={ImageOff}
           title="The photo was not replaced"
-          message={failureMessage}>
-          <Button label="Back to the photo" onPress={navigation.goBack} />
+          message={describeFailure(error)}>
+          {!(error instanceof UnreadablePictureError) && (
+            <Button label="Try again" onPress={retryEncoding} />
+          )}
+          <Button
+            label="Keep the old photo"
+            variant="secondary"
+            onPress={navigation.goBack}
+          />
         </EmptyState>
       )}
     </Screen>

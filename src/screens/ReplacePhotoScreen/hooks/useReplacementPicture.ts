@@ -6,32 +6,47 @@ import {
 } from '@/features/photos/replacePhoto';
 import {discardTemporaryPath} from '@/features/storage/temporaryFiles';
 import {useServices} from '@/hooks/useServices';
-import {describeFailure} from '@/models/errors';
 
-interface Preparation {
+/** Both fields are absent while the picture is being encoded. */
+interface EncodingResult {
   picture?: ReplacementPicture;
-  failureMessage?: string;
+  error?: unknown;
 }
 
-/** Encodes the picked file, and removes the result when the screen closes. Both fields are absent meanwhile. */
-export function useReplacementPicture(path: string, name: string): Preparation {
+/** Encodes the picked file. It and the result are removed only when the screen closes, so a failure can be retried. */
+export function useReplacementPicture(path: string, name: string) {
   const services = useServices();
-  const [preparation, setPreparation] = useState<Preparation>({});
+  const [result, setResult] = useState<EncodingResult>({});
+  const [retryCount, setRetryCount] = useState(0);
+
   useEffect(() => {
-    const result: Promise<Preparation> = prepareReplacement(services, {
-      path,
-      name,
-    }).then(
+    const pendingResult: Promise<EncodingResult> = prepareReplacement(
+      services,
+      {path, name},
+    ).then(
       picture => ({picture}),
-      error => ({failureMessage: describeFailure(error)}),
+      error => ({error}),
     );
-    void result.then(setPreparation);
+    void pendingResult.then(setResult);
     return () => {
-      void result.then(
+      void pendingResult.then(
         ({picture}) =>
           picture && discardTemporaryPath(services.files, picture.path),
       );
     };
-  }, [services, path, name]);
-  return preparation;
+  }, [services, path, name, retryCount]);
+
+  useEffect(
+    () => () => {
+      void discardTemporaryPath(services.files, path);
+    },
+    [services, path],
+  );
+
+  function retryEncoding() {
+    setResult({});
+    setRetryCount(retryCount + 1);
+  }
+
+  return {...result, retryEncoding};
 }
