@@ -80,6 +80,17 @@ describe.each(['pin', 'region'])('a %s', type => {
     expect(await listMarks()).toEqual(expected);
   });
 
+  test('is not moved back once another screen has moved it', async () => {
+    const {db, marks, saveEdit} = await openRoom();
+    const edit = await saveEdit({
+      action: 'move',
+      mark: marks[type],
+      newBounds: BOUNDS,
+    });
+    await saveEdit({...edit, newBounds: {...BOUNDS, x: 0.6}});
+    expect(await undoMarkEdit(db, edit)).toBe('obsolete');
+  });
+
   test('is not restored once its target is deleted', async () => {
     const {db, marks, saveEdit} = await openRoom();
     const edit = await saveEdit({action: 'remove', mark: marks[type]});

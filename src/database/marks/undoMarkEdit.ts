@@ -1,5 +1,6 @@
 import {sql} from 'kysely';
 
+import type {Point} from '@/models/geometry';
 import type {HomeTableName} from '@/models/homeRecord';
 import type {Mark, MarkEdit} from '@/models/photoEditor/marks';
 
@@ -87,17 +88,31 @@ async function canRestoreMark(db: Database, mark: Mark): Promise<boolean> {
   return object?.zoneId === mark.target.zoneId && !otherPin;
 }
 
+/** Replace photo moves marks too, and their earlier bounds do not match the new picture. */
+async function isStoredAt(db: Database, mark: Mark, {x, y}: Point) {
+  const row = await findRow(db, MARK_TABLES[mark.type], mark.id);
+  return row?.x === x && row.y === y;
+}
+
+async function canUndoEdit(db: Database, edit: MarkEdit): Promise<boolean> {
+  const {mark} = edit;
+  switch (edit.action) {
+    case 'add':
+      return (await findRow(db, MARK_TABLES[mark.type], mark.id)) !== null;
+    case 'move':
+      return isStoredAt(db, mark, edit.newBounds);
+    case 'remove':
+      return canRestoreMark(db, mark);
+  }
+}
+
 /** Reverts `edit` without losing anything entered since. Requires a transaction. */
 export async function undoMarkEdit(
   transaction: Database,
   edit: MarkEdit,
 ): Promise<UndoOutcome> {
   const {mark} = edit;
-  const isApplicable =
-    edit.action === 'remove'
-      ? await canRestoreMark(transaction, mark)
-      : (await findRow(transaction, MARK_TABLES[mark.type], mark.id)) !== null;
-  if (!isApplicable) {
+  if (!(await canUndoEdit(transaction, edit))) {
     return 'obsolete';
   }
   switch (edit.action) {
