@@ -165,7 +165,7 @@ test('a failed save keeps the pin and its name for another try', async ({
   ]);
 });
 
-test('Undo takes back the last object of a series and its label', async ({
+test('Undo removes the last object of a series and its label', async ({
   app,
 }) => {
   await openPanelEditor(app);

@@ -21,21 +21,26 @@ interface LoupeProps {
   isVisible: boolean;
 }
 
-/** Magnifies the spot that the finger hides. It stays mounted, so its picture is decoded before a drag. */
+/** Magnifies the point that the finger hides. It stays mounted, so its picture is decoded before a drag. */
 export function Loupe({
   viewport: {picture, frame, stage},
   position,
   isVisible,
 }: LoupeProps) {
   const magnifiedFrame = useDerivedValue(() => {
-    const {spot} = position.get();
+    const {dragPoint} = position.get();
     const w = frame.get().w * MAGNIFICATION;
     const h = frame.get().h * MAGNIFICATION;
-    return {x: DIAMETER / 2 - spot.x * w, y: DIAMETER / 2 - spot.y * h, w, h};
+    return {
+      x: DIAMETER / 2 - dragPoint.x * w,
+      y: DIAMETER / 2 - dragPoint.y * h,
+      w,
+      h,
+    };
   });
   const positionStyle = useAnimatedStyle(() => {
-    const spot = convertToStage(position.get().spot, frame.get());
-    const {x, y} = getLoupePosition(spot, DIAMETER, stage);
+    const dragPoint = convertToStage(position.get().dragPoint, frame.get());
+    const {x, y} = getLoupePosition(dragPoint, DIAMETER, stage);
     return {transform: [{translateX: x}, {translateY: y}]};
   });
   return (

@@ -26,7 +26,7 @@ interface PhotoCanvasProps
   /** Receives null for a tap that hits no mark. */
   onSelect(markId: string | null): void;
   onTapPhoto?(fraction: Point): void;
-  /** Drawn over the stage, out of reach of its gestures. */
+  /** Drawn over the stage, outside its gesture detector. */
   children?: ReactNode;
 }
 

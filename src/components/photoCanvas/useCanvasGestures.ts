@@ -23,8 +23,8 @@ const DOUBLE_TAP_ZOOM = 3;
 /** A careful, slow press still places a pin. */
 const MAX_TAP_DURATION_MS = 5000;
 const SWIPE_DISTANCE = 80;
-/** A released pan coasts as far as its velocity covers in this time. */
-const COAST_SECONDS = 0.08;
+/** A released pan continues by its velocity times this duration. */
+const MOMENTUM_SECONDS = 0.08;
 
 export interface CanvasGestureOptions {
   /** Turns double-tap zoom off, so that a tap need not wait for a second one. */
@@ -64,13 +64,13 @@ export function useCanvasGestures(
     onActivate: ({x, y, numberOfPointers}) => {
       'worklet';
       const start = touchStart.get();
-      const isSideways = Math.abs(x - start.x) > Math.abs(y - start.y);
+      const isHorizontal = Math.abs(x - start.x) > Math.abs(y - start.y);
       if (numberOfPointers > 1) {
         panMode.set('photo');
       } else if (startDrag(start)) {
         panMode.set('mark');
         updateDrag({x, y});
-      } else if (onSwipe && isSideways && frame.get().w <= stage.width + 1) {
+      } else if (onSwipe && isHorizontal && frame.get().w <= stage.width + 1) {
         panMode.set('swipe');
       } else {
         panMode.set('photo');
@@ -95,12 +95,12 @@ export function useCanvasGestures(
         endDrag({isCancelled: canceled});
         return;
       }
-      const coast = {
-        x: velocityX * COAST_SECONDS,
-        y: velocityY * COAST_SECONDS,
+      const momentum = {
+        x: velocityX * MOMENTUM_SECONDS,
+        y: velocityY * MOMENTUM_SECONDS,
       };
-      settleFrame(panFrame(frame.get(), coast, stage));
-      const distance = x - touchStart.get().x + coast.x;
+      settleFrame(panFrame(frame.get(), momentum, stage));
+      const distance = x - touchStart.get().x + momentum.x;
       const isSwipe =
         panMode.get() === 'swipe' && Math.abs(distance) > SWIPE_DISTANCE;
       if (onSwipe && isSwipe && !canceled) {

@@ -19,7 +19,7 @@ import type {PhotoViewport} from './usePhotoViewport';
 export interface DragPosition {
   bounds: Rect;
   /** The pin or corner under the finger. */
-  spot: Point;
+  dragPoint: Point;
 }
 
 export interface MarkDragOptions {
@@ -39,7 +39,7 @@ export function useMarkDrag(
   const drag = useSharedValue<MarkDrag | null>(null);
   const position = useSharedValue<DragPosition>({
     bounds: {x: 0, y: 0, w: 0, h: 0},
-    spot: {x: 0, y: 0},
+    dragPoint: {x: 0, y: 0},
   });
 
   function handleRelease(droppedShape: MarkShape | null) {
@@ -60,7 +60,7 @@ export function useMarkDrag(
       const fraction = convertToFraction(visibleTouch, frame.get());
       position.set({
         bounds: getDraggedBounds(current, fraction),
-        spot: moveGrabbed(current, fraction),
+        dragPoint: moveGrabbed(current, fraction),
       });
     }
   }

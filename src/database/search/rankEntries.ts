@@ -20,9 +20,9 @@ import {
   type WordRule,
 } from './wordConditions';
 
-const RANK_3: WordRule = {fields: ['primaryText'], match: 'prefix'};
-const RANK_4: WordRule = {fields: ['primaryText'], match: 'substring'};
-const RANK_5: WordRule = {
+const PREFIX_RULE: WordRule = {fields: ['primaryText'], match: 'prefix'};
+const SUBSTRING_RULE: WordRule = {fields: ['primaryText'], match: 'substring'};
+const ANY_FIELD_RULE: WordRule = {
   fields: ['primaryText', 'secondaryText'],
   match: 'substring',
 };
@@ -65,7 +65,7 @@ async function findRarestTerm(
   }
   let minCount = MAX_POSTING_COUNT;
   for (const queryTerm of queryTerms) {
-    const condition = createTermCondition(queryTerm, RANK_5);
+    const condition = createTermCondition(queryTerm, ANY_FIELD_RULE);
     const postingCount = await countPostings(db, condition, minCount);
     if (postingCount < minCount) {
       rarestTerm = queryTerm;
@@ -92,9 +92,9 @@ async function rankByWords(
 
   // Several terms often have few matches. One scan then finds them all, instead of one for each rank.
   if (terms.length > 1) {
-    const allIds = await listMatches(RANK_5);
+    const allIds = await listMatches(ANY_FIELD_RULE);
     if (allIds.length < limit) {
-      const betterRanks = [RANK_3, RANK_4].map(rule =>
+      const betterRanks = [PREFIX_RULE, SUBSTRING_RULE].map(rule =>
         createEntryCondition(words, rule),
       );
       const isMatch = sql`entry.id IN (${sql.join(allIds)})`;
@@ -103,7 +103,7 @@ async function rankByWords(
   }
 
   let entryIds: number[] = [];
-  for (const rule of [RANK_3, RANK_4, RANK_5]) {
+  for (const rule of [PREFIX_RULE, SUBSTRING_RULE, ANY_FIELD_RULE]) {
     if (entryIds.length < limit) {
       entryIds = mergeRanks(entryIds, await listMatches(rule), limit);
     }

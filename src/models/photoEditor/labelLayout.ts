@@ -47,12 +47,12 @@ export function layOutLabels(
   for (const pin of shapes.filter(shape => shape.type === 'pin')) {
     dots.addRect(getDotRect(scaleBounds(pin)));
   }
-  const isTaken = (rect: Rect) =>
+  const isOccupied = (rect: Rect) =>
     dots.hasCollision(rect) || labels.hasCollision(rect);
   const isFree = ({label, leader}: LabelPlacement) =>
     containsRect(limits, label) &&
-    !isTaken(label) &&
-    !(leader && isTaken(leader));
+    !isOccupied(label) &&
+    !(leader && isOccupied(leader));
 
   const placements: Record<string, LabelPlacement> = {};
   for (const shape of shapes) {

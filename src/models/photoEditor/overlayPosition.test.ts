@@ -12,9 +12,13 @@ const OPTIONS = {seed: 13, numRuns: 300};
 test('the loupe is on the stage and clear of the finger', () => {
   fc.assert(
     fc.property(viewportArbitrary, fractionArbitrary, ({stage}, {x, y}) => {
-      const spot = {x: x * stage.width, y: y * stage.height};
-      const loupe = {...getLoupePosition(spot, 104, stage), w: 104, h: 104};
-      const finger = {x: spot.x - 40, y: spot.y - 40, w: 80, h: 80};
+      const dragPoint = {x: x * stage.width, y: y * stage.height};
+      const loupe = {
+        ...getLoupePosition(dragPoint, 104, stage),
+        w: 104,
+        h: 104,
+      };
+      const finger = {x: dragPoint.x - 40, y: dragPoint.y - 40, w: 80, h: 80};
       expect(
         containsRect({x: 0, y: 0, w: stage.width, h: stage.height}, loupe),
       ).toBe(true);

@@ -1,7 +1,7 @@
 import {clampValue, type Point, type Size} from '../geometry';
 
 const STAGE_MARGIN = 8;
-/** From the spot under a finger to the edge of the loupe. */
+/** From the point under a finger to the edge of the loupe. */
 const FINGER_CLEARANCE = 44;
 /** From the centre of a mark to the edge of its popover. */
 const POPOVER_CLEARANCE = 24;
@@ -15,21 +15,21 @@ function centerInStage(center: number, length: number, stageLength: number) {
   );
 }
 
-/** Returns the top left of a loupe above `spot`, or beside it: the hand covers what is below. */
+/** Returns the top left of a loupe above `dragPoint`, or beside it: the hand covers what is below. */
 export function getLoupePosition(
-  spot: Point,
+  dragPoint: Point,
   diameter: number,
   stage: Size,
 ): Point {
   'worklet';
-  const y = spot.y - FINGER_CLEARANCE - diameter;
+  const y = dragPoint.y - FINGER_CLEARANCE - diameter;
   if (y >= STAGE_MARGIN) {
-    return {x: centerInStage(spot.x, diameter, stage.width), y};
+    return {x: centerInStage(dragPoint.x, diameter, stage.width), y};
   }
   const x =
-    spot.x > stage.width / 2
-      ? spot.x - FINGER_CLEARANCE - diameter
-      : spot.x + FINGER_CLEARANCE;
+    dragPoint.x > stage.width / 2
+      ? dragPoint.x - FINGER_CLEARANCE - diameter
+      : dragPoint.x + FINGER_CLEARANCE;
   return {x, y: STAGE_MARGIN};
 }
 

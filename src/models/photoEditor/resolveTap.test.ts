@@ -26,7 +26,7 @@ test('a zone name is a target 44 points high', () => {
   });
 });
 
-test('a pin in reach wins over a zone name', () => {
+test('a pin within the touch radius takes precedence over a zone name', () => {
   const pin = {
     id: 'pin',
     type: 'pin',
@@ -37,7 +37,7 @@ test('a pin in reach wins over a zone name', () => {
   ).toEqual({type: 'mark', markId: 'pin'});
 });
 
-test('a tap next to the draft pin hits the photo, so that it can be nudged', () => {
+test('a tap next to the draft pin hits the photo, so that it can be moved', () => {
   const draft = {
     id: DRAFT_ID,
     type: 'pin',

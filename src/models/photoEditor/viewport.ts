@@ -28,8 +28,8 @@ export function convertToFraction(point: Point, frame: Rect): Point {
 
 function constrainOffset(offset: number, length: number, stageLength: number) {
   'worklet';
-  const slack = stageLength - length;
-  return slack >= 0 ? slack / 2 : clampValue(offset, slack, 0);
+  const freeLength = stageLength - length;
+  return freeLength >= 0 ? freeLength / 2 : clampValue(offset, freeLength, 0);
 }
 
 /** On each axis, centres `frame` if it is smaller than `stage`, and otherwise keeps it covering the stage. */

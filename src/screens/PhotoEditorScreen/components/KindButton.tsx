@@ -10,7 +10,7 @@ import {useActionMenu} from '@/modals/useActionMenu';
 import {OBJECT_KIND_NAMES} from '@/models/displayText';
 import type {ObjectKind} from '@/models/rows';
 
-/** The `kind` field of the enclosing form, folded into one button to leave room for the photo. */
+/** The `kind` field of the enclosing form, collapsed into one button to leave room for the photo. */
 export function KindButton({onMenuClosed}: {onMenuClosed(): void}) {
   const showActionMenu = useActionMenu();
   const {field} = useController<{kind: ObjectKind}>({name: 'kind'});

@@ -7,7 +7,7 @@ import {foldText} from '@/models/foldText';
 import {describeObject} from '@/models/photoEditor/marks';
 import type {HomeObject} from '@/models/rows';
 
-/** Typing reaches the rest. */
+/** Further objects appear as the typed name filters the list. */
 const MAX_SUGGESTION_COUNT = 20;
 
 interface ObjectSuggestionsProps {

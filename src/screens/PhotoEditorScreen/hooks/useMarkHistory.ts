@@ -26,7 +26,7 @@ export function useMarkHistory(zoneId: string) {
     setEdits(current => [...current, edit]);
   }
 
-  function forgetEdit(edit: MarkEdit) {
+  function removeEdit(edit: MarkEdit) {
     setEdits(current => current.filter(other => other !== edit));
   }
 
@@ -42,7 +42,7 @@ export function useMarkHistory(zoneId: string) {
       );
       return true;
     } catch (error) {
-      forgetEdit(edit);
+      removeEdit(edit);
       showFailure(error);
       return false;
     } finally {
@@ -54,7 +54,7 @@ export function useMarkHistory(zoneId: string) {
     const outcome = await commitWrite(({db}) =>
       db.transaction().execute(transaction => undoMarkEdit(transaction, edit)),
     );
-    forgetEdit(edit);
+    removeEdit(edit);
     const {name} = edit.mark.target;
     if (outcome === 'targetKept') {
       showToast(

@@ -21,9 +21,9 @@ export type Tool = Mark['type'];
 
 export interface EditorRequest {
   editedZone: EditedZone;
-  /** The next pin is for this object, with no question asked. */
+  /** The next pin is for this object, without a prompt. */
   objectToPin: HomeObject | undefined;
-  /** The next region is for this zone, with no question asked. */
+  /** The next region is for this zone, without a prompt. */
   zoneToMark: Zone | undefined;
 }
 
@@ -93,7 +93,7 @@ export function usePhotoEditor(request: EditorRequest) {
     if (zoneToMark) {
       saveRequestedMark(createRegionMark(photo.id, zoneToMark, bounds));
     } else {
-      void regionPrompt.askForZone(bounds);
+      void regionPrompt.promptForZone(bounds);
     }
   }
 
@@ -121,7 +121,7 @@ export function usePhotoEditor(request: EditorRequest) {
     } else if (edit) {
       setPhotoId(edit.mark.photoId);
       await history.undoEdit(edit);
-      series.rewindEdit(edit);
+      series.revertEntry(edit);
     }
   }
 

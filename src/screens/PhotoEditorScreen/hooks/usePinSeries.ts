@@ -49,7 +49,7 @@ export function usePinSeries(
     defaultValues: suggestEntry(zone, []),
   });
 
-  function continueAfter(objects: HomeObject[]) {
+  function resetEntry(objects: HomeObject[]) {
     setDraft(null);
     setPinnedObjects(objects);
     form.reset(suggestEntry(zone, objects), {keepFieldsRef: true});
@@ -66,14 +66,14 @@ export function usePinSeries(
     form.clearErrors('root');
   }
 
-  /** Moves on before the write finishes, so that the next tap and keystrokes are never dropped. */
+  /** Resets the form before the write finishes, so that the next tap and keystrokes are never dropped. */
   async function pinObject(object: HomeObject, isTargetNew: boolean) {
     if (!draft) {
       form.setError('root', {message: 'First tap the photo where it is.'});
       return;
     }
     const typedValues = form.getValues();
-    continueAfter([...pinnedObjects, object]);
+    resetEntry([...pinnedObjects, object]);
     const mark = createPinMark(photoId, object, draft.bounds);
     if (!(await commitEdit({action: 'add', mark, isTargetNew}))) {
       removeFromSeries(object.id);
@@ -100,12 +100,12 @@ export function usePinSeries(
   async function endSeries() {
     if (!hasTypedText() || (await confirmDiscard())) {
       setIsActive(false);
-      continueAfter([]);
+      resetEntry([]);
     }
   }
 
-  /** Counts the label back when `edit` added a pin of this series. */
-  function rewindEdit({mark}: MarkEdit) {
+  /** Restores the previous label suggestion when `edit` added a pin of this series. */
+  function revertEntry({mark}: MarkEdit) {
     const suggestedLabel = suggestEntry(zone, pinnedObjects).physicalLabel;
     const remaining = pinnedObjects.filter(({id}) => id !== mark.target.id);
     removeFromSeries(mark.target.id);
@@ -128,7 +128,7 @@ export function usePinSeries(
     pinExistingObject: (object: HomeObject) => pinObject(object, false),
     hasTypedText,
     endSeries,
-    rewindEdit,
+    revertEntry,
   };
 }
 

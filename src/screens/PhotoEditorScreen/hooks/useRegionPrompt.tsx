@@ -39,7 +39,7 @@ export function useRegionPrompt(
     );
   }
 
-  const askForZone = useAction(async (bounds: Rect) => {
+  const promptForZone = useAction(async (bounds: Rect) => {
     setDraft({id: DRAFT_ID, type: 'region', bounds});
     const existingZone = await presentSheet<Zone>(closeSheet => (
       <RegionZoneSheet
@@ -55,5 +55,5 @@ export function useRegionPrompt(
     }
   });
 
-  return {draft, askForZone};
+  return {draft, promptForZone};
 }
