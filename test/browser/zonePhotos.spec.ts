@@ -88,6 +88,18 @@ test.describe('an empty zone', () => {
     await expect(getPhotoCards(app)).toHaveCount(1);
   });
 
+  test('dismissing a failed save asks before it discards the capture', async ({
+    app,
+  }) => {
+    await captureForReview(app);
+    await app.setSwitch('disk', 'full');
+    await app.pressButton('Use photo');
+    await expect(app.getButton('Try again')).toBeVisible();
+    await app.pressButton('Close');
+    await expect(app.getButton('Discard permanently')).toBeVisible();
+    expect(await app.listFilePaths()).toHaveLength(1);
+  });
+
   test('a sideways 12 MP photo is stored upright, reduced and without its metadata', async ({
     app,
     page,

@@ -6,7 +6,7 @@ import {useAction} from '@/hooks/useAction';
 import {useCommitWrite} from '@/hooks/useCommitWrite';
 import {usePresentSheet} from '@/hooks/usePresentSheet';
 import {useServices} from '@/hooks/useServices';
-import {useConfirm} from '@/modals/useConfirm';
+import {useConfirmRetry} from '@/modals/useConfirmRetry';
 import {formatCount} from '@/models/displayText';
 import type {PickedFile} from '@/ports/pickers';
 
@@ -23,7 +23,7 @@ export function useAddPhotos(zoneId: string) {
   const {files} = useServices();
   const pickPhotos = usePickPhotos();
   const commitWrite = useCommitWrite();
-  const confirmAction = useConfirm();
+  const confirmRetry = useConfirmRetry();
   const presentSheet = usePresentSheet();
   const [progress, setProgress] = useState<Progress | null>(null);
 
@@ -51,15 +51,9 @@ export function useAddPhotos(zoneId: string) {
     }
   }
 
-  // A camera capture has no other copy, so it is kept until the user discards it.
   async function retryOrDiscardSources(sources: PickedFile[]) {
-    const shouldRetry = await confirmAction({
-      title: `${formatCount(sources.length, 'photo')} could not be saved`,
-      message: 'Check that your iPhone has free space, then try again.',
-      confirmLabel: 'Try again',
-      cancelLabel: 'Discard',
-    });
-    if (shouldRetry) {
+    const title = `${formatCount(sources.length, 'photo')} could not be saved`;
+    if (await confirmRetry(title)) {
       await saveSources(sources);
     } else {
       await Promise.all(
