@@ -33,7 +33,7 @@ export function ResultRow({
       {icon}
       <View className="flex-1">
         <View className="flex-row flex-wrap items-start gap-x-2">
-          <AppText className="shrink grow basis-40 font-medium">
+          <AppText className="shrink grow basis-48 font-medium">
             {title}
           </AppText>
           {chip}
