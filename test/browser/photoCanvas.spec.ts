@@ -17,6 +17,7 @@ import {
   tapPhoto,
 } from './support/editorSteps';
 import {expect, test} from './support/fixtures';
+import {pauseDatabase} from './support/searchSteps';
 
 const PINS = 'SELECT x, y FROM pins';
 const MIDDLE = {x: 0.5, y: 0.5};
@@ -154,7 +155,7 @@ test('a loupe shows while a pin is dragged', async ({app, page}) => {
   await expect(getCanvasPart(page, 'loupe')).toHaveCSS('opacity', '0');
 });
 
-test('Undo restores a removed pin, then its earlier position', async ({
+test('two quick presses of Undo restore a removed pin, then its earlier position', async ({
   app,
   page,
 }) => {
@@ -164,9 +165,10 @@ test('Undo restores a removed pin, then its earlier position', async ({
   await app.pressButton('Oven, B5');
   await app.pressButton('Remove pin');
   await expectRowsNear(app, PINS, []);
+  const resumeDatabase = await pauseDatabase(page);
   await app.pressButton('Undo');
-  await expect(app.getButton('Oven, B5')).toBeVisible();
   await app.pressButton('Undo');
+  await resumeDatabase();
   await expectRowsNear(app, PINS, [MIDDLE]);
 });
 

@@ -14,6 +14,7 @@ export function useMarkHistory(zoneId: string) {
   const {showToast, showFailure} = useToast();
   const [edits, setEdits] = useState<MarkEdit[]>([]);
   const [unsavedEdits, setUnsavedEdits] = useState<MarkEdit[]>([]);
+  const [pendingUndos, setPendingUndos] = useState<MarkEdit[]>([]);
   const savedMarks = useDatabaseQuery(['zoneMarks', zoneId], db =>
     listZoneMarks(db, zoneId),
   );
@@ -50,22 +51,33 @@ export function useMarkHistory(zoneId: string) {
     }
   }
 
+  /** Takes `edit` out of `undoableEdits` at once, so that undos can queue. On failure, puts it back and tells the user. */
   async function undoEdit(edit: MarkEdit) {
-    const outcome = await commitWrite(({db}) =>
-      db.transaction().execute(transaction => undoMarkEdit(transaction, edit)),
-    );
-    removeEdit(edit);
-    const {name} = edit.mark.target;
-    if (outcome === 'targetKept') {
-      showToast(
-        `“${name}” is off the photo. It stays in the zone, with what you added to it.`,
+    setPendingUndos(current => [...current, edit]);
+    try {
+      const outcome = await commitWrite(({db}) =>
+        db
+          .transaction()
+          .execute(transaction => undoMarkEdit(transaction, edit)),
       );
-    } else if (outcome === 'obsolete') {
-      showToast(`“${name}” has changed since, so that step was skipped.`);
+      removeEdit(edit);
+      const {name} = edit.mark.target;
+      if (outcome === 'targetKept') {
+        showToast(
+          `“${name}” is off the photo. It stays in the zone, with what you added to it.`,
+        );
+      } else if (outcome === 'obsolete') {
+        showToast(`“${name}” has changed since, so that step was skipped.`);
+      }
+    } catch (error) {
+      showFailure(error);
+    } finally {
+      setPendingUndos(current => current.filter(other => other !== edit));
     }
   }
 
-  return {marks, edits, commitEdit, recordEdit, undoEdit};
+  const undoableEdits = edits.filter(edit => !pendingUndos.includes(edit));
+  return {marks, undoableEdits, commitEdit, recordEdit, undoEdit};
 }
 
 export type MarkHistory = ReturnType<typeof useMarkHistory>;

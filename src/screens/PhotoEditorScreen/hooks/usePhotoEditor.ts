@@ -113,14 +113,14 @@ export function usePhotoEditor(request: EditorRequest) {
     return history.commitEdit({action: 'remove', mark});
   }
 
-  async function undoLastStep() {
-    const edit = history.edits.at(-1);
+  function undoLastStep() {
+    const edit = history.undoableEdits.at(-1);
     setSelectedId(null);
     if (series.draft) {
       series.removeDraft();
     } else if (edit) {
       setPhotoId(edit.mark.photoId);
-      await history.undoEdit(edit);
+      void history.undoEdit(edit);
       series.revertEntry(edit);
     }
   }
@@ -136,7 +136,7 @@ export function usePhotoEditor(request: EditorRequest) {
     draft: series.draft ?? regionPrompt.draft,
     selectedMark: marks.find(mark => mark.id === selectedId),
     regionRefusal: findChildZoneRefusal(editedZone.breadcrumb.zones),
-    canUndo: series.draft !== null || history.edits.length > 0,
+    canUndo: series.draft !== null || history.undoableEdits.length > 0,
     series,
     selectMark: setSelectedId,
     selectTool,
