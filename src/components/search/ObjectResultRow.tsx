@@ -41,6 +41,7 @@ export function ObjectResultRow({
           <LabelChip
             label={physicalLabel}
             isHighlighted={match.isLabelMatched}
+            className="max-w-full"
           />
         )
       }

@@ -42,7 +42,7 @@ export function DirectionsSection({
     <ScrollView
       tabIndex={0}
       alwaysBounceVertical={false}
-      className="max-h-[40%] grow-0"
+      className="max-h-[45%] grow-0"
       contentContainerClassName="min-h-24 gap-2 px-5 pb-1 pt-3">
       <View accessible role="group" aria-label={spokenText} className="gap-0.5">
         <View className="flex-row gap-2">
