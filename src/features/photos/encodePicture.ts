@@ -3,13 +3,13 @@ import type {Size} from '@/models/geometry';
 import type {ImageCodec} from '@/ports/images';
 import type {PickedFile} from '@/ports/pickers';
 
-export const MAX_PHOTO_EDGE = 2048;
+const MAX_PHOTO_EDGE = 2048;
 const JPEG_QUALITY = 82;
 
 export class UnreadablePictureError extends UserFacingError {}
 
 /** Scales `size` down, never up, until its long edge is at most `maxEdge`. */
-export function limitLongEdge({width, height}: Size, maxEdge: number): Size {
+function limitLongEdge({width, height}: Size, maxEdge: number): Size {
   const scale = Math.min(1, maxEdge / Math.max(width, height));
   return {
     width: Math.max(1, Math.round(width * scale)),
