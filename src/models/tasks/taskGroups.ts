@@ -12,7 +12,7 @@ export function isTaskOverdue(
   return task.status === 'open' && task.dueDate < today;
 }
 
-/** "This week" is `today` and the next six days. */
+/** The week is a rolling seven days from `today`, not a calendar week. */
 export function getLastDayOfWeek(today: string): string {
   return addInterval(today, 6, 'day');
 }

@@ -8,11 +8,7 @@ import {IconButton} from '@/components/IconButton';
 import {ProgressBar} from '@/components/ProgressBar';
 import {Screen} from '@/components/Screen';
 import {LIST_DRAW_DISTANCE} from '@/constant/lists';
-import {
-  finishRun,
-  type RunDetails,
-  toggleRunItem,
-} from '@/database/checklistRuns';
+import {finishRun, type RunDetails} from '@/database/checklistRuns';
 import {deleteRow} from '@/database/rowQueries';
 import {useCommitWrite} from '@/hooks/useCommitWrite';
 import {useToast} from '@/hooks/useToast';
@@ -93,9 +89,7 @@ export function ActiveRun({checklist, items, run}: RunDetails) {
           <RunItemRow
             item={item}
             isChecked={run.checkedItemIds.includes(item.id)}
-            onToggle={() =>
-              commitWrite(({db}) => toggleRunItem(db, run.id, item.id))
-            }
+            runId={run.id}
           />
         )}
       />
