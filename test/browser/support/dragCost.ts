@@ -96,7 +96,11 @@ export async function measureDragCost(page: Page, record: HomeRecord) {
   await expect.poll(countWrites, {timeout: 60_000}).toBeGreaterThan(0);
   // Undo is queued behind the drop, so once it ends no write or render of the drop is pending.
   await undoButton.click();
-  await expect(undoButton).toBeDisabled({timeout: 60_000});
+  await expect
+    .poll(() => executeSql('SELECT x, y FROM pins WHERE id IN pinWrites'), {
+      timeout: 60_000,
+    })
+    .toEqual([FIRST_PIN]);
   const undoWriteCount = 1;
   const writeCount = (await countWrites()) - undoWriteCount;
   const otherNames = (await takeRenderedNames()).filter(
