@@ -50,7 +50,11 @@ test('a checklist is typed in one go, with Return after each line', async ({
   await app.openTab('Checklists');
   await app.pressButton('Create checklist');
   await app.getField('Title').click();
-  await page.keyboard.type('Winter\nDrain the tap\nLag the pipes\n');
+  const lines = ['Winter', 'Drain the tap', 'Lag the pipes'];
+  for (const [index, line] of lines.entries()) {
+    await page.keyboard.type(`${line}\n`);
+    await expect(app.getField(`Item ${index + 1}`)).toBeFocused();
+  }
   await app.expectAccessible();
   expect(await saveAndReadItems(app)).toEqual([
     'Drain the tap',
